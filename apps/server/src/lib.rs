@@ -1,0 +1,1 @@
+//! Keepdear's server.

@@ -1,0 +1,2 @@
+export { networkTransport } from "./networkTransport";
+export type { SocketConnection, SocketListeners, Transport } from "./transport";
