@@ -1,0 +1,17 @@
+export const common = {
+  add: "Add",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  edit: "Edit",
+  more: "More options",
+  openSettings: "Open settings",
+  retry: "Try again",
+  save: "Save",
+  search: "Search",
+  seeAll: "See all",
+  undo: "Undo",
+  deleted: "Deleted {{title}}",
+} as const;
