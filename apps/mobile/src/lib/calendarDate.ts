@@ -1,0 +1,109 @@
+import dayjs, { type Dayjs } from "dayjs";
+import utc from "dayjs/plugin/utc";
+import { getDateTimeFormat } from "./intlFormats";
+
+dayjs.extend(utc);
+
+/** A day as `YYYY-MM-DD`, in no time zone. Two of them compare correctly as strings. */
+export type CalendarDate = string;
+
+export type DateParts = {
+  year: number;
+  /** From 1 (January) to 12. */
+  month: number;
+  day: number;
+};
+
+/** The stored year of a date whose year is unknown. It is a leap year, so 29 February fits. */
+export const UNKNOWN_YEAR = 2000;
+
+const DATE_PATTERN = "YYYY-MM-DD";
+
+/** UTC has no offset changes, so every day in it is 24 hours long. */
+function parseDate(date: CalendarDate): Dayjs {
+  return dayjs.utc(`${date}T00:00:00Z`);
+}
+
+export function isCalendarDate(text: string): boolean {
+  return parseDate(text).format(DATE_PATTERN) === text;
+}
+
+export function getDateParts(date: CalendarDate): DateParts {
+  const parsedDate = parseDate(date);
+  return { year: parsedDate.year(), month: parsedDate.month() + 1, day: parsedDate.date() };
+}
+
+/** Builds a date from parts. A day past the month's end becomes its last day. */
+export function createDate({ year, month, day }: DateParts): CalendarDate {
+  const monthStart = dayjs
+    .utc(0)
+    .year(year)
+    .month(month - 1);
+  return monthStart.date(Math.min(day, monthStart.daysInMonth())).format(DATE_PATTERN);
+}
+
+/** Moves `date` to `year`. 29 February becomes 28 February in a common year. */
+export function setYear(date: CalendarDate, year: number): CalendarDate {
+  return createDate({ ...getDateParts(date), year });
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return parseDate(date).add(dayCount, "day").format(DATE_PATTERN);
+}
+
+/** Adds whole months. A day past the resulting month's end becomes its last day. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return parseDate(date).add(monthCount, "month").format(DATE_PATTERN);
+}
+
+/** The number of days from `start` to `end`; negative when `end` is earlier. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return parseDate(end).diff(parseDate(start), "day");
+}
+
+/** The day of the week, from 0 (Sunday) to 6. */
+export function getWeekday(date: CalendarDate): number {
+  return parseDate(date).day();
+}
+
+/** The date that a wall calendar in the IANA `timeZone` shows at `instant`. */
+export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
+  const parts = getDateTimeFormat("en-US", {
+    timeZone,
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+  }).formatToParts(instant);
+  const getPart = (type: keyof DateParts): number =>
+    Number(parts.find((part) => part.type === type)?.value);
+  return createDate({ year: getPart("year"), month: getPart("month"), day: getPart("day") });
+}
+
+const DATE_STYLES = {
+  /** 19 January */
+  dayMonth: { day: "numeric", month: "long" },
+  /** 19 January 2027 */
+  dayMonthYear: { day: "numeric", month: "long", year: "numeric" },
+  /** Tuesday 19 January */
+  weekdayDayMonth: { weekday: "long", day: "numeric", month: "long" },
+  /** Tuesday 19 January 2027 */
+  full: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  /** January 2027 */
+  monthYear: { month: "long", year: "numeric" },
+  /** January */
+  month: { month: "long" },
+  /** Tuesday */
+  weekday: { weekday: "long" },
+  /** T */
+  weekdayInitial: { weekday: "narrow" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export function formatCalendarDate(date: CalendarDate, style: DateStyle, locale: string): string {
+  return getDateTimeFormat(locale, {
+    ...DATE_STYLES[style],
+    calendar: "gregory",
+    timeZone: "UTC",
+  }).format(parseDate(date).toDate());
+}
