@@ -1,0 +1,32 @@
+export const forms = {
+  saveAndAddAnother: "Save and add another",
+  added: "Added. Ready for the next one.",
+  saveFailed: "That didn't save. Your text is still here, so try again.",
+  discard: {
+    title: "Discard your changes?",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
+  currency: "Currency",
+  chooseDate: "Choose a date",
+  clear: "Clear {{label}}",
+  yearUnknown: "I don't know the year",
+  paste: "Paste",
+  urlPlaceholder: "shop.example/item",
+  none: "None",
+  errors: {
+    required: "Fill this in to continue.",
+    tooLong: "Use {{maxLength, number}} characters or fewer.",
+    email: "Enter an email address like sam@example.com.",
+    url: "Enter a web link like shop.example/item.",
+    date: "Choose a date.",
+    integer: "Enter a whole number from {{min}} to {{max}}.",
+    money: {
+      invalid: "Enter an amount like {{example}}.",
+      ambiguousAmount: "That could be read two ways. Write it like {{example}}.",
+      ambiguousCurrency: "Several currencies use that symbol. Choose one from the list.",
+      tooPrecise: "That has too many decimals for {{currency}}.",
+      tooLarge: "That amount is too large.",
+    },
+  },
+} as const;
