@@ -55,6 +55,11 @@ module.exports = {
     { ...nodeProject, displayName: "unit", roots: SOURCE_ROOTS },
     createNativeProject("ios"),
     createNativeProject("android"),
-    { ...nodeProject, displayName: "server", roots: ["<rootDir>/tests"] },
+    {
+      ...nodeProject,
+      displayName: "server",
+      roots: ["<rootDir>/tests"],
+      globalSetup: "<rootDir>/tests/support/buildServer.ts",
+    },
   ],
 };
