@@ -1,1 +1,3 @@
 //! Keepdear's server.
+
+pub mod money;
