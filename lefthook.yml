@@ -1,4 +1,5 @@
-# Opt in with `npx lefthook install`.
+# Opt in with `npx lefthook install`. Lefthook is not a dependency, because its package would
+# install the hooks on every `npm ci`.
 pre-commit:
   parallel: true
   jobs:
