@@ -11,3 +11,8 @@ export type ShareIntentService = {
   /** Reports each share to the app once, including the share that launched it. */
   subscribe(listener: (share: IncomingShare) => void): Unsubscribe;
 };
+
+/** Whether `url` is the one with which the iOS share extension opens the app. It is not a route. */
+export function isShareExtensionUrl(url: string): boolean {
+  return /^[a-z]+:\/\/dataUrl=/i.test(url);
+}

@@ -1,0 +1,7 @@
+import { getCalendars } from "expo-localization";
+import type { Clock } from "../clock";
+
+export const nativeClock: Clock = {
+  getNow: () => new Date(),
+  getTimeZone: () => getCalendars()[0].timeZone ?? "UTC",
+};

@@ -1,0 +1,17 @@
+import { getCalendars, getLocales, Weekday } from "expo-localization";
+import type { LocaleService } from "../locale";
+
+export const nativeLocale: LocaleService = {
+  getSettings() {
+    const [locale] = getLocales();
+    const [calendar] = getCalendars();
+    return {
+      languageTag: locale.languageTag,
+      regionCode: locale.regionCode,
+      currencyCode: locale.currencyCode,
+      decimalSeparator: locale.decimalSeparator ?? ".",
+      groupingSeparator: locale.digitGroupingSeparator ?? ",",
+      firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+    };
+  },
+};

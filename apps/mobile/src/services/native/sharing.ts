@@ -1,0 +1,11 @@
+import { shareAsync } from "expo-sharing";
+import { Platform, Share } from "react-native";
+import type { SharingService } from "../sharing";
+
+export const nativeSharing: SharingService = {
+  async shareLink({ url, message }) {
+    // Android ignores the `url` field.
+    await Share.share(Platform.OS === "ios" ? { url, message } : { message: `${message} ${url}` });
+  },
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+};
