@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react";
+import { Row } from "../content/Row";
+import { BaseSwitch } from "../gluestack";
+import { useTheme } from "../theme/theme";
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Row
+      {...row}
+      maxLineCount={0}
+      trailingControl={
+        <BaseSwitch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ true: colors.accent, false: colors.outline }}
+          thumbColor={colors.switchThumb}
+          ios_backgroundColor={colors.outline}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { LucideIcon } from "lucide-react-native";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { type TextAction, TextActionButton } from "../content/SectionLabel";
+import { Icon } from "../primitives/Icon";
+import { Text } from "../primitives/Text";
+import { radii, sizes, spacing } from "../theme/metrics";
+import { createThemedStyles, useTheme } from "../theme/theme";
+
+const iconsByKind = { info: Info, offline: WifiOff, warning: TriangleAlert, error: TriangleAlert };
+
+interface BannerProps {
+  kind?: keyof typeof iconsByKind;
+  message: string;
+  icon?: LucideIcon;
+  action?: TextAction;
+  /** Spans the screen without rounded corners, for a page's `banner` prop. */
+  isFullWidth?: boolean;
+}
+
+export function Banner({
+  kind = "info",
+  message,
+  icon = iconsByKind[kind],
+  action,
+  isFullWidth = false,
+}: BannerProps): ReactElement {
+  const { colors, hues } = useTheme();
+  const styles = useStyles();
+  const isUrgent = kind === "warning" || kind === "error";
+  const urgentColor = kind === "error" ? colors.danger : hues.amber.foreground;
+  return (
+    <View style={[styles.banner, isFullWidth ? styles.fullWidth : styles.inset]}>
+      <Icon icon={icon} size={16} color={isUrgent ? urgentColor : colors.secondaryText} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="caption"
+        tone={isUrgent ? "default" : "secondary"}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && <TextActionButton {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  inset: { paddingHorizontal: spacing.md, borderRadius: radii.md },
+  fullWidth: { paddingHorizontal: sizes.gutter },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { BaseSpinner } from "../gluestack";
+import { useLabels } from "../labels";
+import { sizes } from "../theme/metrics";
+import { useTheme } from "../theme/theme";
+
+const SPINNER_DELAY_MS = 1000;
+
+/** True once `isLoading` has been true for one second, so that fast requests show no spinner. */
+export function useIsSpinnerVisible(isLoading: boolean): boolean {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  useEffect(() => {
+    if (!isLoading) return;
+    const timer = setTimeout(() => setHasDelayElapsed(true), SPINNER_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setHasDelayElapsed(false);
+    };
+  }, [isLoading]);
+  return isLoading && hasDelayElapsed;
+}
+
+/** Reserves its space at once, and appears one second after it mounts. */
+export function DelayedSpinner(): ReactElement {
+  const { colors } = useTheme();
+  const labels = useLabels();
+  const isVisible = useIsSpinnerVisible(true);
+  return (
+    <View style={styles.container}>
+      {isVisible && <BaseSpinner aria-label={labels.loading} color={colors.accent} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

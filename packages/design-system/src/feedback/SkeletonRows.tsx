@@ -1,0 +1,50 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { Animated, View } from "react-native";
+import { useLabels } from "../labels";
+import { radii, sizes, spacing } from "../theme/metrics";
+import { createThemedStyles } from "../theme/theme";
+
+const titleWidths = ["62%", "44%", "70%", "52%", "58%", "38%"] as const;
+const PULSE_DURATION_MS = 800;
+
+/** `rowCount` is at most 6. */
+export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+  const styles = useStyles();
+  const labels = useLabels();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    const createFade = (toValue: number) =>
+      Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
+    const pulse = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label={labels.loading} style={{ opacity }}>
+      {titleWidths.slice(0, rowCount).map((width) => (
+        <View key={width} style={styles.row}>
+          <View style={styles.mark} />
+          <View style={styles.lines}>
+            <View style={[styles.line, { width }]} />
+            <View style={[styles.line, styles.subtitle]} />
+          </View>
+        </View>
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
+  mark: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.sm,
+    backgroundColor: colors.raisedSurface,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+  line: { height: 14, borderRadius: radii.pill, backgroundColor: colors.raisedSurface },
+  subtitle: { width: "30%", height: 10 },
+}));

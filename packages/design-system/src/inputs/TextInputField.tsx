@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "../primitives/Text";
+import { BareInput, type BareInputProps } from "./BareInput";
+import { FieldFrame, type FieldProps } from "./FieldFrame";
+import { useFieldStyles } from "./fieldStyles";
+
+export interface TextInputFieldProps extends FieldProps, Omit<BareInputProps, "style"> {
+  prefix?: ReactNode;
+  suffix?: ReactNode;
+}
+
+function renderAffix(affix: ReactNode): ReactNode {
+  return typeof affix === "string" ? <Text tone="secondary">{affix}</Text> : affix;
+}
+
+export function TextInputField({
+  label,
+  hint,
+  error,
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  ...input
+}: TextInputFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} hint={hint} error={error} isActive={isFocused}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focused,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
+      >
+        {renderAffix(prefix)}
+        <BareInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={input.multiline && styles.multiline}
+        />
+        {renderAffix(suffix)}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 92, maxHeight: 180, textAlignVertical: "top" },
+});

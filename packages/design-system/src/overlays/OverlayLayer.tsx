@@ -1,0 +1,117 @@
+import { createContext, type ReactElement, type RefObject, useRef } from "react";
+import { Keyboard, Pressable, View } from "react-native";
+import Modal from "react-native-modal";
+import { useReducedMotion } from "react-native-reanimated";
+import { durationsMs } from "../theme/metrics";
+import { createThemedStyles } from "../theme/theme";
+import { useRequiredContext } from "../useRequiredContext";
+import type { OverlayEntry } from "./overlayStack";
+import { useToastAtTop } from "./ToastHost";
+
+interface CurrentSheet {
+  /** Closes without the discard question. */
+  close: () => void;
+  /** Closes, and runs `action` after the exit animation. */
+  closeAndRun: (action: () => void) => void;
+}
+
+interface LayerHandlers {
+  /** Replaces closing when the user presses the backdrop or Android's back button. */
+  onDismissRequest: () => void;
+  onClosed?: () => void;
+}
+
+interface Layer extends CurrentSheet {
+  handlersRef: RefObject<LayerHandlers | null>;
+}
+
+const LayerContext = createContext<Layer | null>(null);
+
+export function useLayer(): Layer {
+  return useRequiredContext(LayerContext, "the render function passed to useSheet");
+}
+
+export function useCurrentSheet(): CurrentSheet {
+  return useLayer();
+}
+
+interface OverlayLayerProps {
+  entry: OverlayEntry;
+  isTopmost: boolean;
+  onClose: () => void;
+  onRemove: () => void;
+}
+
+export function OverlayLayer({
+  entry,
+  isTopmost,
+  onClose,
+  onRemove,
+}: OverlayLayerProps): ReactElement {
+  const styles = useStyles();
+  const handlersRef = useRef<LayerHandlers>(null);
+  const pendingAction = useRef<() => void>(null);
+  const isOpen = entry.status === "open";
+  const isSliding = !useReducedMotion() && entry.kind === "sheet";
+  const enterDurationMs = isSliding ? durationsMs.slow : durationsMs.fast;
+  const exitDurationMs = isSliding ? durationsMs.medium : durationsMs.fast;
+  useToastAtTop(isOpen);
+
+  function close() {
+    if (isTopmost) Keyboard.dismiss();
+    onClose();
+  }
+
+  function closeAndRun(action: () => void) {
+    pendingAction.current = action;
+    close();
+  }
+
+  function requestDismiss() {
+    (handlersRef.current?.onDismissRequest ?? close)();
+  }
+
+  function finishClosing() {
+    const onSheetClosed = handlersRef.current?.onClosed;
+    onRemove();
+    pendingAction.current?.();
+    onSheetClosed?.();
+    entry.onClosed?.();
+  }
+
+  return (
+    // A closing layer ignores touches, so that a double tap cannot submit twice.
+    <View aria-hidden={!isTopmost} style={[styles.layer, !isOpen && styles.closing]}>
+      <Modal
+        isVisible={isOpen}
+        coverScreen={false}
+        useNativeDriver
+        animationIn={isSliding ? "slideInUp" : "fadeIn"}
+        animationOut={isSliding ? "slideOutDown" : "fadeOut"}
+        animationInTiming={enterDurationMs}
+        animationOutTiming={exitDurationMs}
+        backdropTransitionInTiming={enterDurationMs}
+        backdropTransitionOutTiming={exitDurationMs}
+        backdropOpacity={1}
+        customBackdrop={
+          <Pressable aria-hidden tabIndex={-1} onPress={requestDismiss} style={styles.backdrop} />
+        }
+        onBackButtonPress={requestDismiss}
+        onAccessibilityEscape={requestDismiss}
+        onModalHide={finishClosing}
+        style={styles.modal}
+      >
+        <LayerContext value={{ close, closeAndRun, handlersRef }}>
+          {entry.render(close)}
+        </LayerContext>
+      </Modal>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
+  closing: { pointerEvents: "none" },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  modal: { margin: 0 },
+}));

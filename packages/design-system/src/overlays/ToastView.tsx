@@ -1,0 +1,85 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ReactElement, useEffect, useState } from "react";
+import { Animated } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type TextAction, TextActionButton } from "../content/SectionLabel";
+import { useLabels } from "../labels";
+import { Icon } from "../primitives/Icon";
+import { Text } from "../primitives/Text";
+import { durationsMs, radii, sizes, spacing } from "../theme/metrics";
+import { createThemedStyles } from "../theme/theme";
+
+const BOTTOM_CLEARANCE = sizes.tabBar + sizes.gutter + sizes.floatingButton + spacing.md;
+
+export interface ToastContent {
+  message: string;
+  tone?: "default" | "danger";
+  onUndo?: () => void;
+  /** Ignored when `onUndo` is set. */
+  action?: TextAction;
+}
+
+interface ToastViewProps {
+  content: ToastContent;
+  isAtTop: boolean;
+  onDismiss: () => void;
+}
+
+export function ToastView({ content, isAtTop, onDismiss }: ToastViewProps): ReactElement {
+  const styles = useStyles();
+  const labels = useLabels();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const fade = Animated.timing(opacity, {
+      toValue: 1,
+      duration: durationsMs.fast,
+      useNativeDriver: true,
+    });
+    fade.start();
+    return () => fade.stop();
+  }, [opacity]);
+
+  const action = content.onUndo ? { label: labels.undo, onPress: content.onUndo } : content.action;
+  const position =
+    isAtTop || isKeyboardVisible
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  return (
+    // Only the action takes touches, so that the content under the toast stays usable.
+    <Animated.View pointerEvents="box-none" style={[styles.toast, position, { opacity }]}>
+      {content.tone === "danger" && <Icon icon={TriangleAlert} size={18} tone="danger" />}
+      <Text role="alert" variant="label" style={styles.message}>
+        {content.message}
+      </Text>
+      {action && (
+        <TextActionButton
+          {...action}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toast: {
+    position: "absolute",
+    left: sizes.gutter,
+    right: sizes.gutter,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg, pointerEvents: "none" },
+}));

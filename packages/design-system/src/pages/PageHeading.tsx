@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "../primitives/Text";
+import { spacing } from "../theme/metrics";
+
+interface PageHeadingProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Rendered after the subtitle, as a rating is. */
+  subtitleAccessory?: ReactNode;
+  /** Rendered before the text, as a 72 pt avatar is. */
+  leading?: ReactNode;
+  /** Rendered above the title, as a large countdown is. */
+  overline?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The first content of a pushed page. */
+export function PageHeading(props: PageHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      {props.leading}
+      <View style={styles.text}>
+        {props.overline}
+        <Text role="heading" variant="title">
+          {props.title}
+        </Text>
+        <View style={styles.subtitleLine}>
+          {props.subtitle ? (
+            <Text variant="caption" tone="secondary" style={styles.subtitle}>
+              {props.subtitle}
+            </Text>
+          ) : null}
+          {props.subtitleAccessory}
+        </View>
+      </View>
+      {props.trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  subtitleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  subtitle: { flexShrink: 1 },
+});

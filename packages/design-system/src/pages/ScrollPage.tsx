@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { type Spacing, sizes, spacing } from "../theme/metrics";
+import { PageFrame, type PageProps } from "./PageFrame";
+import { type RefreshProps, useRefreshControl } from "./useRefreshControl";
+
+interface ScrollPageProps extends PageProps, RefreshProps {
+  /** The space between children. */
+  gap?: Spacing;
+  children: ReactNode;
+}
+
+export function ScrollPage({
+  onRefresh,
+  gap = "none",
+  children,
+  ...page
+}: ScrollPageProps): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+  const footerClearance = page.footer ? sizes.control + spacing.xl : 0;
+  return (
+    <PageFrame
+      {...page}
+      renderContent={({ onScroll, paddingBottom }) => (
+        <KeyboardAwareScrollView
+          bottomOffset={footerClearance + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs },
+});

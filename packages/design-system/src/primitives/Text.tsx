@@ -1,0 +1,35 @@
+import { createContext, type ReactElement, useContext } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { getToneColor, type Tone } from "../theme/colors";
+import { useTheme } from "../theme/theme";
+import { type TextVariant, textVariants } from "../theme/typography";
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: "center" | "right";
+}
+
+const IsNestedContext = createContext(false);
+
+/** Defaults to body text. Inside another `Text`, an omitted `variant` or `tone` is inherited. */
+export function Text({ variant, tone, align, style, ...props }: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const isNested = useContext(IsNestedContext);
+  const resolvedVariant = isNested ? variant : (variant ?? "body");
+  const resolvedTone = isNested ? tone : (tone ?? "default");
+  return (
+    <IsNestedContext value={true}>
+      <NativeText
+        maxFontSizeMultiplier={variant === "title" ? 1.5 : undefined}
+        {...props}
+        style={[
+          resolvedVariant && textVariants[resolvedVariant],
+          resolvedTone && { color: getToneColor(colors, resolvedTone) },
+          align && { textAlign: align },
+          style,
+        ]}
+      />
+    </IsNestedContext>
+  );
+}
