@@ -1,0 +1,1 @@
+export { deleteVault } from "./storage/vaultRepository";
