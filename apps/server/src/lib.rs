@@ -1,3 +1,21 @@
 //! Keepdear's server.
 
-pub mod money;
+pub mod app;
+pub mod auth;
+pub mod config;
+pub mod crypto;
+pub mod error;
+pub mod health;
+pub mod json;
+pub mod logging;
+pub mod mail;
+pub mod openapi;
+pub mod rate_limit;
+pub mod realtime;
+pub mod receipts;
+pub mod resources;
+pub mod server;
+pub mod state;
+pub mod sync;
+pub mod users;
+pub mod values;

@@ -1,0 +1,61 @@
+//! The routes and middleware of the application.
+
+use std::fmt::Display;
+
+use actix_web::{
+    App, HttpRequest, HttpResponse,
+    body::MessageBody,
+    dev::{ServiceFactory, ServiceRequest, ServiceResponse},
+    middleware::Compress,
+    web,
+};
+use tracing_actix_web::TracingLogger;
+use utoipa_actix_web::{AppExt, service_config::ServiceConfig};
+
+use crate::{
+    error::{ApiError, ApiResult, ErrorCode},
+    json::create_json_config,
+    logging::RequestSpan,
+    state::AppState,
+};
+
+/// Registers every route. The OpenAPI document is collected from the same calls.
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .configure(crate::auth::configure_routes)
+        .configure(crate::health::configure_routes)
+        .configure(crate::sync::configure_routes)
+        .configure(crate::users::configure_routes);
+}
+
+pub fn create_app(
+    state: AppState,
+) -> App<
+    impl ServiceFactory<
+        ServiceRequest,
+        Config = (),
+        Response = ServiceResponse<impl MessageBody>,
+        Error = actix_web::Error,
+        InitError = (),
+    >,
+> {
+    App::new()
+        .into_utoipa_app()
+        .configure(configure_routes)
+        .into_app()
+        .app_data(web::Data::new(state))
+        .app_data(create_json_config())
+        .app_data(web::PathConfig::default().error_handler(reject_parameter))
+        .app_data(web::QueryConfig::default().error_handler(reject_parameter))
+        .default_service(web::to(reject_unknown_route))
+        .wrap(Compress::default())
+        .wrap(TracingLogger::<RequestSpan>::new())
+}
+
+fn reject_parameter(error: impl Display, _: &HttpRequest) -> actix_web::Error {
+    ApiError::new(ErrorCode::InvalidValue, error.to_string()).into()
+}
+
+async fn reject_unknown_route() -> ApiResult<HttpResponse> {
+    Err(ErrorCode::NotFound.into())
+}

@@ -1,0 +1,56 @@
+//! What request handlers share.
+
+use std::{sync::Arc, time::Duration};
+
+use sqlx::{PgPool, postgres::PgPoolOptions};
+use tokio_util::sync::CancellationToken;
+
+use crate::{config::Config, mail::Mailer, realtime::Hub, receipts::ReceiptVerifier};
+
+const POOL_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+
+/// The external services that each binary injects.
+pub struct Services {
+    pub mailer: Arc<dyn Mailer>,
+    /// `None` when no store is configured.
+    pub receipt_verifier: Option<Arc<dyn ReceiptVerifier>>,
+}
+
+#[derive(Clone)]
+pub struct AppState {
+    pub pool: PgPool,
+    pub config: Arc<Config>,
+    pub mailer: Arc<dyn Mailer>,
+    pub receipt_verifier: Option<Arc<dyn ReceiptVerifier>>,
+    pub hub: Arc<Hub>,
+    /// Cancelled when the server starts to shut down.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    pub fn new(config: Config, services: Services) -> anyhow::Result<Self> {
+        Ok(Self {
+            pool: create_pool(&config),
+            config: Arc::new(config),
+            mailer: services.mailer,
+            receipt_verifier: services.receipt_verifier,
+            hub: Arc::default(),
+            shutdown: CancellationToken::new(),
+        })
+    }
+
+    /// Each worker has its own pool, so a connection is polled by the thread that opened it.
+    pub fn clone_with_new_pool(&self) -> Self {
+        Self {
+            pool: create_pool(&self.config),
+            ..self.clone()
+        }
+    }
+}
+
+fn create_pool(config: &Config) -> PgPool {
+    PgPoolOptions::new()
+        .max_connections(config.pool_size)
+        .acquire_timeout(POOL_ACQUIRE_TIMEOUT)
+        .connect_lazy_with(config.database.clone())
+}
