@@ -9,6 +9,7 @@ pub mod health;
 pub mod json;
 pub mod logging;
 pub mod mail;
+pub mod money;
 pub mod openapi;
 pub mod rate_limit;
 pub mod realtime;

@@ -1,9 +1,10 @@
 use utoipa::openapi::{ObjectBuilder, Type};
 
 use super::validated_type;
+use crate::money::MAX_AMOUNT;
 
 macro_rules! integer_type {
-    ($(#[$attribute:meta])* $name:ident($inner:ty), $min:literal..=$max:literal) => {
+    ($(#[$attribute:meta])* $name:ident($inner:ty), $min:literal..=$max:tt) => {
         validated_type!(
             $(#[$attribute])* #[derive(Copy)] $name($inner),
             |value: $inner| match value {
@@ -18,7 +19,7 @@ macro_rules! integer_type {
 integer_type!(
     /// Money in the currency's ISO 4217 minor unit.
     #[derive(Default)]
-    Amount(i64), 0..=1_000_000_000_000_i64
+    Amount(i64), 0..=MAX_AMOUNT
 );
 integer_type!(Closeness(i32), 1..=5);
 integer_type!(Priority(i32), 1..=3);

@@ -1,0 +1,8 @@
+//! Tests of the HTTP API and the socket against a real server and PostgreSQL.
+
+// Clippy's `allow-unwrap-in-tests` does not cover the helper functions of an integration test.
+#![allow(clippy::unwrap_used)]
+
+mod harness;
+
+mod resources;
