@@ -93,6 +93,7 @@ pub async fn serve(
     tokio::select! {
         result = server => result?,
         () = realtime::forward_events(event_listener, &state) => {}
+        () = crate::guest::deliver_guest_mail(&state) => {}
     }
     state.pool.close().await;
     Ok(())

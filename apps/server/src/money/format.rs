@@ -1,4 +1,4 @@
-use super::{Currency, NumberStyle, get_fraction_digits};
+use super::{Currency, NumberStyle, get_fraction_digits, get_stored_currency};
 
 /// Returns a symbol that readers in any country attribute to `currency`, or else its code.
 pub fn get_currency_symbol(currency: Currency) -> &'static str {
@@ -31,6 +31,10 @@ pub fn format_amount(amount: i64, currency: Currency, style: NumberStyle) -> Str
     } else {
         format!("{symbol}{number}")
     }
+}
+
+pub fn format_stored_amount(amount: i64, currency_code: &str, style: NumberStyle) -> String {
+    format_amount(amount, get_stored_currency(currency_code), style)
 }
 
 fn format_number(amount: i64, fraction_digits: usize, style: NumberStyle) -> String {

@@ -4,13 +4,19 @@ mod format;
 mod number_style;
 mod parse;
 
-pub use format::{format_amount, get_currency_symbol};
+pub use format::{format_amount, format_stored_amount, get_currency_symbol};
 pub use iso_currency::Currency;
 pub use number_style::NumberStyle;
 pub use parse::{AmountError, parse_amount};
 
 /// The largest amount that the API stores, in minor units.
 pub const MAX_AMOUNT: i64 = 1_000_000_000_000;
+
+/// Returns the currency of a code that was validated before it was stored. A code that ISO 4217
+/// has since withdrawn maps to `XXX`, "no currency".
+pub fn get_stored_currency(code: &str) -> Currency {
+    Currency::from_code(code).unwrap_or(Currency::XXX)
+}
 
 /// Digits after the decimal separator. ISO 4217 gives none for metals and test codes.
 fn get_fraction_digits(currency: Currency) -> usize {

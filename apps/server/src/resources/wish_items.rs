@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::wishlists::notify_guests;
 use crate::{
     error::ApiResult,
+    guest::reconcile_reservation,
     sync::{Parent, Resource, ResourceKind, Sharing},
     values::{Amount, CurrencyCode, Link, Note, Priority, Title},
 };
@@ -80,9 +81,10 @@ impl Resource for WishItem {
     async fn after_save(
         &self,
         connection: &mut PgConnection,
-        _id: Uuid,
+        id: Uuid,
         previous: Option<&Self>,
     ) -> ApiResult<()> {
+        reconcile_reservation(connection, id, self, previous).await?;
         if let Some(previous) = previous
             && previous.wishlist_id != self.wishlist_id
         {

@@ -21,6 +21,7 @@ integer_type!(
     #[derive(Default)]
     Amount(i64), 0..=MAX_AMOUNT
 );
+integer_type!(PledgeAmount(i64), 1..=1_000_000_000_000_i64);
 integer_type!(Closeness(i32), 1..=5);
 integer_type!(Priority(i32), 1..=3);
 integer_type!(ReminderDays(i32), 0..=90);
