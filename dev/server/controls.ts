@@ -1,0 +1,78 @@
+import type { ResourceName, Row, Schemas } from "@keepdear/api";
+import { addMessage, addPurchase, linkUsers, unlinkCouple } from "./couples";
+import { throwError } from "./errors";
+import { createSession, revokeAllSessions } from "./sessions";
+import type { ServerState, StoredRow } from "./state";
+import { storeChanges } from "./sync/storeChanges";
+
+/** Direct access to the server's state, for tests and screenshots. It bypasses validation. */
+export type StateControls = {
+  /** The latest sign-in or email-change code that was sent to `email`. */
+  getSignInCode(email: string): string;
+  createSession(email: string, displayName?: string): Schemas["Session"];
+  expireAccessTokens(): void;
+  revokeSessions(userId: string): void;
+  /** Link the couple first: without one, a `shared` row is stored as `private`. */
+  seedRows(userId: string, rows: StoredRow[]): void;
+  /** Every user's rows. */
+  listRows<Resource extends ResourceName>(resource: Resource): Row<Resource>[];
+  /** Stores the bytes of a seeded `photos` row, and marks it as uploaded. */
+  seedPhotoContent(photoId: string, bytes: Uint8Array): void;
+  /** Given a `plan`, `payerId` also buys it. */
+  linkCouple(payerId: string, partnerId: string, plan?: Schemas["Plan"]): void;
+  unlinkCouple(userId: string): void;
+  grantPlan(payerId: string, plan: Schemas["Plan"]): void;
+  expirePlans(): void;
+  expireInvites(): void;
+  /** Appends to the chat, oldest first, and delivers to open sockets. */
+  seedMessages(messages: { senderId: string; body: string; sentAt?: string }[]): void;
+  /** While offline, every request and connection fails, and open sockets are closed. */
+  setOnline(isOnline: boolean): void;
+};
+
+export function createStateControls(state: ServerState): StateControls {
+  return {
+    getSignInCode(email) {
+      const entry = state.emailCodes.get(email);
+      if (!entry) throw new Error(`No unused code was sent to ${email}`);
+      return entry.code;
+    },
+    createSession: (email, displayName) => createSession(state, email, displayName),
+    expireAccessTokens: () => state.accessTokens.clear(),
+    revokeSessions: (userId) => revokeAllSessions(state, userId),
+    seedRows(ownerId, rows) {
+      storeChanges(
+        state,
+        rows.map(({ resource, row }) => ({ resource, id: row.id, row: { ...row, ownerId } })),
+      );
+    },
+    listRows: (resource) => state.listRows(resource),
+    seedPhotoContent(id, bytes) {
+      const photo = state.findRow("photos", id) ?? throwError(404, "not_found");
+      state.photoContents.set(id, bytes);
+      storeChanges(state, [{ resource: "photos", id, row: { ...photo, uploaded: true } }]);
+    },
+    linkCouple(payerId, partnerId, plan) {
+      linkUsers(state, [payerId, partnerId]);
+      if (plan) addPurchase(state, payerId, plan);
+    },
+    unlinkCouple: (userId) =>
+      unlinkCouple(state, state.findCouple(userId) ?? throwError(409, "not_linked")),
+    grantPlan: (payerId, plan) => addPurchase(state, payerId, plan),
+    expirePlans() {
+      for (const purchase of state.purchases.values()) purchase.expiresAt = state.getTime();
+    },
+    expireInvites() {
+      for (const invite of state.invites.values()) invite.expiresAt = state.getTime();
+    },
+    seedMessages(messages) {
+      for (const { senderId, body, sentAt = state.getTimestamp() } of messages) {
+        addMessage(state, senderId, { id: state.createId(), body }, Date.parse(sentAt));
+      }
+    },
+    setOnline(isOnline) {
+      state.isOnline = isOnline;
+      if (!isOnline) for (const socket of state.sockets) socket.close();
+    },
+  };
+}

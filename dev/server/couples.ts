@@ -1,0 +1,59 @@
+import type { OutgoingMessage, Schemas } from "@keepdear/api";
+import { throwError } from "./errors";
+import { type Couple, DAY_MS, type ServerState } from "./state";
+import { restrictVisibility } from "./sync/storeChanges";
+
+const PLAN_DURATIONS_MS = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS, lifetime: Infinity };
+
+export function linkUsers(state: ServerState, userIds: Couple["userIds"]): void {
+  if (userIds.some((userId) => state.findCouple(userId))) throwError(409, "already_linked");
+  state.couples.add({ id: state.createId(), userIds, messages: [] });
+  state.notifyMembers(userIds[0]);
+}
+
+export function unlinkCouple(state: ServerState, couple: Couple): void {
+  state.couples.delete(couple);
+  state.formerCouples.push(couple);
+  restrictVisibility(state);
+  state.sendToUsers(couple.userIds, { type: "sync:changed" });
+}
+
+export function addPurchase(
+  state: ServerState,
+  payerId: string,
+  plan: Schemas["Plan"],
+  receipt = state.createToken(),
+): void {
+  const couple = state.findCouple(payerId) ?? throwError(409, "not_linked");
+  const expiresAt = state.getTime() + PLAN_DURATIONS_MS[plan];
+  state.purchases.set(receipt, { plan, payerId, coupleId: couple.id, expiresAt });
+  state.notifyMembers(payerId);
+}
+
+export function requireEntitledCouple(state: ServerState, userId: string): Couple {
+  return (
+    (state.findPurchase(userId) && state.findCouple(userId)) ??
+    throwError(403, "entitlement_required")
+  );
+}
+
+/** Stores the message once per `id`, with a `sentAt` later than every earlier message's. */
+export function addMessage(
+  state: ServerState,
+  senderId: string,
+  { id, body }: OutgoingMessage,
+  time = state.getTime(),
+): Schemas["Message"] {
+  const { id: coupleId, userIds, messages } = requireEntitledCouple(state, senderId);
+  const storedMessage = messages.find((message) => message.id === id);
+  if (storedMessage) return storedMessage;
+
+  const lastSentAt = messages.at(-1)?.sentAt;
+  const sentAt = new Date(
+    Math.max(time, lastSentAt ? Date.parse(lastSentAt) + 1 : 0),
+  ).toISOString();
+  const message = { id, coupleId, senderId, body, sentAt };
+  messages.push(message);
+  state.sendToUsers(userIds, { type: "message:new", data: message });
+  return message;
+}
