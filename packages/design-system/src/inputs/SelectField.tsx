@@ -77,7 +77,7 @@ export function SelectField<Value extends string | number | null>({
           keyboardAppearance: colorScheme,
         }}
         props={{
-          role: "button",
+          accessibilityRole: "button",
           "aria-label": selectedOption ? `${field.label}, ${selectedOption.label}` : field.label,
           "aria-expanded": isOpen,
           activeOpacity: 0.65,

@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useImperativeHandle } from "react";
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 import { Animated, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -43,7 +43,11 @@ export function Sheet({
     if (!isDirty || (await confirmDiscard())) close();
   }
 
-  useImperativeHandle(handlersRef, () => ({ onDismissRequest: requestDismiss, onClosed }));
+  // No cleanup: the layer calls `onClosed` after this panel has unmounted.
+  useLayoutEffect(() => {
+    handlersRef.current = { onDismissRequest: requestDismiss, onClosed };
+  });
+
   const { translateY, panHandlers } = useSwipeDown(() => {
     void requestDismiss();
     return !isDirty;

@@ -27,7 +27,7 @@ export function Touchable({
       role="button"
       {...props}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [style, pressed && pressedStyle]}
     />
   );
