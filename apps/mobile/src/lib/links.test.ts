@@ -1,4 +1,4 @@
-import { findLink, getDisplayHost, normalizeUrl } from "./links";
+import { findLink, findPastedLink, getDisplayHost, normalizeUrl } from "./links";
 
 describe("normalizeUrl", () => {
   it.each([
@@ -43,6 +43,20 @@ describe("findLink", () => {
 
   it.each(["Size M.Green", "Black/white socks", "1.5/2 litres"])("finds no link in %j", (text) => {
     expect(findLink(text)).toBeNull();
+  });
+});
+
+describe("findPastedLink", () => {
+  it("finds a link that arrives in one edit", () => {
+    expect(findPastedLink("Mug ", "Mug https://shop.example/mug")?.remainingText).toBe("Mug");
+  });
+
+  it("ignores a link that is being typed", () => {
+    expect(findPastedLink("https://shop.exampl", "https://shop.example")).toBeNull();
+  });
+
+  it("ignores the deletion of part of a link", () => {
+    expect(findPastedLink("https://shop.example/mug", "https://shop.example")).toBeNull();
   });
 });
 

@@ -50,3 +50,9 @@ export function getDisplayHost(url: string): string {
   const normalizedUrl = normalizeUrl(url);
   return normalizedUrl === null ? url : new URL(normalizedUrl).hostname.replace(/^www\./, "");
 }
+
+/** Finds a link that one edit pasted into an input. Typing changes one character at a time. */
+export function findPastedLink(previousText: string, text: string): LinkInText | null {
+  const isTyped = Math.abs(text.length - previousText.length) <= 1 || previousText.includes(text);
+  return isTyped ? null : findLink(text);
+}

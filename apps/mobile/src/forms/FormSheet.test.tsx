@@ -1,0 +1,199 @@
+import { networkTransport } from "@keepdear/api";
+import { Button, DesignSystemProvider, useSheet } from "@keepdear/design-system";
+import { createFakeServices } from "@keepdear/dev/services/createFakeServices";
+import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { z } from "zod";
+import { ServicesProvider } from "../services/ServicesContext";
+import {
+  FormMoneyField,
+  FormPartialDateField,
+  FormSegmentedField,
+  FormSheet,
+  FormTextField,
+  FormUrlField,
+  optionalMoneySchema,
+  optionalPartialDateSchema,
+  optionalUrlSchema,
+  titleSchema,
+  useMoneyInput,
+  useSchemaForm,
+} from ".";
+
+const LABELS = {
+  back: "Back",
+  cancel: "Cancel",
+  clear: "Clear",
+  close: "Close",
+  discard: "Discard",
+  discardTitle: "Discard your changes?",
+  keepEditing: "Keep editing",
+  loading: "Loading",
+  noResults: "No results",
+  search: "Search",
+  undo: "Undo",
+};
+
+const schema = z.object({
+  title: titleSchema,
+  size: z.enum(["small", "large"]),
+  url: optionalUrlSchema,
+  price: optionalMoneySchema,
+  day: optionalPartialDateSchema,
+});
+const SIZE_OPTIONS = [
+  { value: "small", label: "Small" },
+  { value: "large", label: "Large" },
+] as const;
+
+type GiftSheetProps = { gift?: { title: string; price: number }; onSubmit: jest.Mock };
+
+function GiftSheet({ gift, onSubmit }: GiftSheetProps) {
+  const form = useSchemaForm(schema, {
+    title: gift?.title ?? "",
+    size: "small",
+    url: "",
+    price: useMoneyInput(gift?.price),
+    day: { date: "2027-01-19", yearKnown: true },
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      form={form}
+      title="Gift"
+      isEditing={gift !== undefined}
+      addAnother={{ focusField: "title", keptFields: ["size"] }}
+      onSubmit={onSubmit}
+    >
+      <FormTextField control={control} name="title" label="Title" />
+      <FormSegmentedField control={control} name="size" label="Size" options={SIZE_OPTIONS} />
+      <FormUrlField control={control} name="url" label="Link" />
+      <FormMoneyField control={control} name="price" label="Price" />
+      <FormPartialDateField control={control} name="day" label="Day" isOptional />
+    </FormSheet>
+  );
+}
+
+function OpenButton(props: GiftSheetProps) {
+  const openSheet = useSheet();
+  return <Button label="Open" onPress={() => openSheet(() => <GiftSheet {...props} />)} />;
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function typeText(label: string, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function openForm(gift?: GiftSheetProps["gift"]) {
+  const onSubmit = jest.fn();
+  const locale = { languageTag: "de-DE", currencyCode: "EUR" };
+  const services = createFakeServices({ transport: networkTransport, locale });
+  await render(
+    <ServicesProvider services={services}>
+      <DesignSystemProvider colorScheme="light" labels={LABELS}>
+        <OpenButton gift={gift} onSubmit={onSubmit} />
+      </DesignSystemProvider>
+    </ServicesProvider>,
+  );
+  await pressButton("Open");
+  return { onSubmit, services };
+}
+
+async function submitAndGetValues(onSubmit: jest.Mock) {
+  await pressButton("Save");
+  await waitFor(() => expect(onSubmit).toHaveBeenCalled());
+  const [values, changes] = onSubmit.mock.calls[0];
+  return { values, changes };
+}
+
+const LAMP = { title: "Lamp", price: 4590 };
+
+it("shows an error beside an invalid field and submits nothing", async () => {
+  const { onSubmit } = await openForm();
+  await pressButton("Save");
+  expect(await screen.findByText("Fill this in to continue.")).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it("shows a stored price in the locale's notation and saves it unchanged", async () => {
+  const { onSubmit } = await openForm(LAMP);
+  expect(screen.getByLabelText("Price")).toHaveDisplayValue("45,90");
+  await fireEvent(screen.getByLabelText("Price"), "focus");
+  await typeText("Title", "Desk lamp");
+  const { values } = await submitAndGetValues(onSubmit);
+  expect(values.price).toEqual({ amount: 4590, currency: "EUR" });
+});
+
+it("reports only the edited fields as changes", async () => {
+  const { onSubmit } = await openForm(LAMP);
+  await typeText("Price", "50");
+  await typeText("Price", "45,90");
+  await typeText("Title", " Desk lamp ");
+  expect((await submitAndGetValues(onSubmit)).changes).toEqual({ title: "Desk lamp" });
+});
+
+it("closes an unchanged form without submitting it", async () => {
+  const { onSubmit } = await openForm(LAMP);
+  await pressButton("Save");
+  expect(await screen.findByRole("button", { name: "Open" })).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it("asks before discarding typed text", async () => {
+  await openForm();
+  await typeText("Title", "Lamp");
+  await pressButton("Close");
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+it("keeps the text when saving fails", async () => {
+  const { onSubmit } = await openForm();
+  onSubmit.mockRejectedValue(new Error("Storage is full"));
+  await typeText("Title", "Lamp");
+  await pressButton("Save");
+  expect(await screen.findByRole("alert")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Lamp");
+});
+
+it("clears all but the kept fields for another entry", async () => {
+  await openForm();
+  await typeText("Title", "Lamp");
+  await fireEvent.press(screen.getByRole("tab", { name: "Large" }));
+  await pressButton("Save and add another");
+  await waitFor(() => expect(screen.getByLabelText("Title")).toHaveDisplayValue(""));
+  expect(screen.getByRole("tab", { name: "Large" })).toBeSelected();
+});
+
+it("starts the next amount in the currency that was last used", async () => {
+  await openForm();
+  await typeText("Title", "Lamp");
+  await typeText("Price", "20");
+  await pressButton("Currency, EUR");
+  await typeText("Search all currencies", "zloty");
+  await fireEvent.press(screen.getByRole("radio", { name: /PLN/ }));
+  await pressButton("Save and add another");
+  await waitFor(() => expect(screen.getByLabelText("Price")).toHaveDisplayValue(""));
+  expect(screen.getByRole("button", { name: "Currency, PLN" })).toBeOnTheScreen();
+});
+
+it("pastes only the link of the clipboard's text", async () => {
+  const { services } = await openForm();
+  await services.clipboard.setText("Look at this https://shop.example/lamp?size=m");
+  await pressButton("Paste link");
+  expect(await screen.findByDisplayValue("https://shop.example/lamp?size=m")).toBeOnTheScreen();
+});
+
+it("stores a date without its year in the placeholder year", async () => {
+  const { onSubmit } = await openForm(LAMP);
+  await fireEvent(screen.getByLabelText("I don't know the year"), "valueChange", true);
+  const { changes } = await submitAndGetValues(onSubmit);
+  expect(changes).toEqual({ day: { date: "2000-01-19", yearKnown: false } });
+});
+
+it("clears an optional date", async () => {
+  const { onSubmit } = await openForm(LAMP);
+  await pressButton("Clear, Day");
+  expect((await submitAndGetValues(onSubmit)).values.day.date).toBeNull();
+});

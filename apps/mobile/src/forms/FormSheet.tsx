@@ -1,0 +1,133 @@
+import {
+  Banner,
+  Button,
+  Sheet,
+  spacing,
+  useCurrentSheet,
+  useShowToast,
+} from "@keepdear/design-system";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import type { FieldPath, FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDefaultCurrency } from "../lib/useDefaultCurrency";
+import { useServices } from "../services/ServicesContext";
+import { findUsedCurrency, pickFields } from "./formValues";
+import { SubmitContext } from "./SubmitContext";
+import type { SchemaForm } from "./useSchemaForm";
+
+type FormSheetProps<Input extends FieldValues, Output> = {
+  form: SchemaForm<Input, Output>;
+  title: string;
+  subtitle?: string;
+  submitLabel?: string;
+  /** The form edits an existing row, so submitting it unchanged only closes it. */
+  isEditing?: boolean;
+  /** `changes` holds only the edited fields. A rejection keeps the sheet open with its text. */
+  onSubmit(values: Output, changes: Partial<Output>): unknown;
+  /** Adds "Save and add another", which resets all but `keptFields` and focuses `focusField`. */
+  addAnother?: { focusField: FieldPath<Input>; keptFields?: readonly (keyof Input)[] };
+  /** Adds a delete button, and runs after the sheet has closed. */
+  onDelete?(): void;
+  deleteLabel?: string;
+  children: ReactNode;
+};
+
+/** A form in a bottom sheet. Open it with `useSheet`. */
+export function FormSheet<Input extends FieldValues, Output extends FieldValues>({
+  form,
+  title,
+  subtitle,
+  submitLabel,
+  isEditing = false,
+  onSubmit,
+  addAnother,
+  onDelete,
+  deleteLabel,
+  children,
+}: FormSheetProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { close, closeAndRun } = useCurrentSheet();
+  const showToast = useShowToast();
+  const [, setDefaultCurrency] = useDefaultCurrency();
+  const [addedCount, setAddedCount] = useState(0);
+  const { isDirty, dirtyFields, isSubmitting, errors } = form.formState;
+
+  const startNextEntry = useEffectEvent(() => {
+    if (!addAnother) return;
+    const keptValues = pickFields(form.getValues(), addAnother.keptFields ?? []);
+    form.reset({ ...form.initialValues, ...keptValues }, { keepFieldsRef: true });
+    form.setFocus(addAnother.focusField);
+    showToast({ message: t("forms.added") });
+  });
+  useEffect(() => {
+    if (addedCount > 0) startNextEntry();
+  }, [addedCount]);
+
+  function submitForm(onSaved: () => void): void {
+    if (isSubmitting) return;
+    void form.handleSubmit(async (values) => {
+      const changes = pickFields(values, Object.keys(dirtyFields));
+      try {
+        await onSubmit(values, changes);
+      } catch {
+        form.setError("root", { message: t("forms.saveFailed") });
+        return;
+      }
+      const usedCurrency = findUsedCurrency(changes);
+      if (usedCurrency) setDefaultCurrency(usedCurrency);
+      haptics.confirm();
+      onSaved();
+    })();
+  }
+
+  const submitAndClose = (): void => (isEditing && !isDirty ? close() : submitForm(close));
+  const submitAndContinue = (): void => submitForm(() => setAddedCount(addedCount + 1));
+  const canAddAnother = addAnother !== undefined && !isEditing;
+
+  const footer = (
+    <>
+      {errors.root?.message && <Banner kind="error" message={errors.root.message} />}
+      <View style={styles.buttons}>
+        {canAddAnother && (
+          <View style={styles.secondaryButton}>
+            <Button
+              label={t("forms.saveAndAddAnother")}
+              variant="outline"
+              onPress={submitAndContinue}
+            />
+          </View>
+        )}
+        <View style={styles.primaryButton}>
+          <Button
+            label={submitLabel ?? t("common.save")}
+            isLoading={isSubmitting}
+            onPress={submitAndClose}
+          />
+        </View>
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet title={title} subtitle={subtitle} isDirty={isDirty} footer={footer}>
+      <SubmitContext value={canAddAnother ? submitAndContinue : submitAndClose}>
+        {children}
+      </SubmitContext>
+      {onDelete && (
+        <Button
+          label={deleteLabel ?? t("common.delete")}
+          variant="dangerText"
+          onPress={() => closeAndRun(onDelete)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  secondaryButton: { flexGrow: 1, flexShrink: 1 },
+  primaryButton: { flexGrow: 8 },
+});
