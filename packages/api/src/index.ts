@@ -1,4 +1,9 @@
+export { type AccessTokenSource, ApiClient } from "./ApiClient";
+export { ApiError, type ErrorBody, type ErrorCode, isRefusal, NetworkError } from "./errors";
 export { networkTransport } from "./networkTransport";
+export type { Method, OperationInput, OperationResult, PathWith } from "./operations";
+export { RealtimeClient, type RealtimeEvent } from "./RealtimeClient";
+export { RetryTimer } from "./RetryTimer";
 export {
   ACCESS_FIELDS,
   listDeletionChanges,
@@ -14,4 +19,6 @@ export {
   type RowMetadata,
   type Schemas,
 } from "./resources";
+export { SessionTokens, type TokenPair } from "./SessionTokens";
+export type { ClientFrame, OutgoingMessage, ServerFrame } from "./socketFrames";
 export type { SocketConnection, SocketListeners, Transport } from "./transport";

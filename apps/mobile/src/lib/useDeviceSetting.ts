@@ -8,6 +8,7 @@ import { memoizeByInstance } from "./memoizeByInstance";
 
 const deviceSettingsSchema = z
   .object({
+    theme: z.enum(["system", "light", "dark"]),
     currency: z.string().length(3),
     selectedWishlistId: z.string(),
     hasSeenGuestViewNote: z.boolean(),

@@ -1,0 +1,70 @@
+import { type ApiClient, ApiError, type Schemas } from "@keepdear/api";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { type AccountStorage, CACHE_PREFIX } from "../storage/AccountStorage";
+import type { User } from "./storedSession";
+
+const COUPLE_KEY = `${CACHE_PREFIX}couple`;
+
+export type Couple = Schemas["Couple"];
+
+const coupleSchema = z.custom<Couple | null>((value) => typeof value === "object");
+
+/** The signed-in user and their couple, as last seen on the server. */
+export class Profile {
+  readonly store: StoreApi<{ user: User; couple: Couple | null }>;
+  private readonly api: ApiClient;
+  private readonly storage: AccountStorage;
+  /** Advances with each refresh and update, so that a slow response never replaces newer state. */
+  private revision = 0;
+
+  constructor(user: User, api: ApiClient, storage: AccountStorage) {
+    this.store = createStore<{ user: User; couple: Couple | null }>(() => ({ user, couple: null }));
+    this.api = api;
+    this.storage = storage;
+  }
+
+  async load(): Promise<void> {
+    const couple = await this.storage.readValue(COUPLE_KEY, coupleSchema);
+    this.store.setState({ couple: couple ?? null });
+  }
+
+  /** Never rejects: after a failure the cached state stays until the next connection. */
+  async refresh(): Promise<void> {
+    const revision = ++this.revision;
+    try {
+      const [user, couple] = await Promise.all([
+        this.api.request("get", "/v1/account", {}),
+        this.fetchCouple(),
+      ]);
+      if (revision !== this.revision) return;
+      this.setUser(user);
+      this.setCouple(couple);
+    } catch {}
+  }
+
+  setUser(user: User): void {
+    this.revision += 1;
+    if (!isEqualJson(user, this.store.getState().user)) this.store.setState({ user });
+  }
+
+  setCouple(couple: Couple | null): void {
+    this.revision += 1;
+    if (isEqualJson(couple, this.store.getState().couple)) return;
+    this.store.setState({ couple });
+    this.storage.writeValue(COUPLE_KEY, couple);
+  }
+
+  private async fetchCouple(): Promise<Couple | null> {
+    try {
+      return await this.api.request("get", "/v1/couple", {});
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 404) return null;
+      throw error;
+    }
+  }
+}
+
+function isEqualJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

@@ -1,0 +1,150 @@
+import {
+  ACCESS_FIELDS,
+  type NewRowFields,
+  type ResourceName,
+  ROW_DEFAULTS,
+  type Row,
+  type RowFields,
+} from "@keepdear/api";
+import type { Services } from "../services/services";
+import type { Replica } from "./Replica";
+import type { QueuedWrite } from "./WriteQueue";
+import type { Write } from "./writes";
+
+/** The server alone sets these, so a local write never overrides them. */
+const SERVER_FIELDS = ["ownerId", "uploaded"];
+
+export type HeldWrites = { undo(): void; release(): void };
+
+type RowWriterOptions = Pick<Services, "clock" | "random"> & {
+  userId: string;
+  replica: Replica;
+  onWritesReady(): void;
+};
+
+/** Turns the user's edits into stamped writes. Each shows in the replica before it is sent. */
+export class RowWriter {
+  private readonly options: RowWriterOptions;
+  /** The last stamp per row ID, which outlives the row so that a restored ID gets a later one. */
+  private readonly lastStampMsById = new Map<string, number>();
+  private activeBatch: { writes: Write[]; rowsById: Map<string, Row | null> } | null = null;
+
+  constructor(options: RowWriterOptions) {
+    this.options = options;
+  }
+
+  createRow<Resource extends ResourceName>(
+    resource: Resource,
+    fields: NewRowFields<Resource>,
+    id: string = this.options.random.createUuid(),
+  ): Row<Resource> {
+    const currentRow = this.getRow(resource, id);
+    const updatedAt = this.createStamp(id, currentRow);
+    const createdAt = currentRow?.createdAt ?? updatedAt;
+    const metadata = { id, ownerId: this.options.userId, createdAt, updatedAt };
+    // The defaults supply exactly the fields that `NewRowFields` makes optional.
+    const row = {
+      ...ROW_DEFAULTS[resource],
+      ...omitUndefined(fields),
+      ...metadata,
+    } as Row<Resource>;
+    this.submitPut(resource, row, ROW_DEFAULTS[resource]);
+    return row;
+  }
+
+  /** Queues nothing when `patch` changes no field, or when the row no longer exists. */
+  updateRow<Resource extends ResourceName>(
+    resource: Resource,
+    id: string,
+    patch: Partial<RowFields<Resource>>,
+  ): void {
+    const currentRow = this.getRow(resource, id);
+    if (!currentRow) return;
+    const changes = omitUndefined(patch);
+    const isChanged = Object.entries(changes).some(
+      ([field, value]) => value !== Reflect.get(currentRow, field),
+    );
+    if (!isChanged) return;
+    const row = { ...currentRow, ...changes, updatedAt: this.createStamp(id, currentRow) };
+    this.submitPut(resource, row, currentRow);
+  }
+
+  deleteRow(resource: ResourceName, id: string): void {
+    const currentRow = this.getRow(resource, id);
+    if (!currentRow) return;
+    const row = { ...currentRow, updatedAt: this.createStamp(id, currentRow) };
+    this.submitWrite({ action: "delete", resource, row, omittedFields: [] });
+  }
+
+  /** Applies the writes made by `makeWrites` at once, in one render and one storage call. */
+  batchWrites(makeWrites: () => void): void {
+    if (this.activeBatch) {
+      makeWrites();
+      return;
+    }
+    this.collectWrites(makeWrites, { isHeld: false });
+    this.options.onWritesReady();
+  }
+
+  /** Like `batchWrites`, but nothing is sent until `release`, `undo` or the next launch. */
+  holdWrites(makeWrites: () => void): HeldWrites {
+    const { replica, onWritesReady } = this.options;
+    const entries = this.collectWrites(makeWrites, { isHeld: true });
+    return {
+      undo() {
+        replica.cancelWrites(entries);
+        onWritesReady();
+      },
+      release() {
+        replica.releaseWrites(entries);
+        onWritesReady();
+      },
+    };
+  }
+
+  /** Includes the earlier writes of the active batch. */
+  private getRow(resource: ResourceName, id: string): Row | undefined {
+    const batchRow = this.activeBatch?.rowsById.get(id);
+    if (batchRow !== undefined) return batchRow ?? undefined;
+    return this.options.replica.getTables()[resource].get(id);
+  }
+
+  private collectWrites(makeWrites: () => void, options: { isHeld: boolean }): QueuedWrite[] {
+    const writes: Write[] = [];
+    this.activeBatch = { writes, rowsById: new Map() };
+    try {
+      makeWrites();
+    } finally {
+      this.activeBatch = null;
+    }
+    return this.options.replica.appendWrites(writes, options);
+  }
+
+  /** Sends an access field only if it differs from `previous`, so an old copy never re-shares. */
+  private submitPut(resource: ResourceName, row: Row, previous: object): void {
+    const unchangedAccessFields = ACCESS_FIELDS.filter(
+      (field) => field in row && Reflect.get(row, field) === Reflect.get(previous, field),
+    );
+    const omittedFields = [...SERVER_FIELDS, ...unchangedAccessFields];
+    this.submitWrite({ action: "put", resource, row, omittedFields });
+  }
+
+  private submitWrite(write: Write): void {
+    this.batchWrites(() => {
+      this.activeBatch?.writes.push(write);
+      this.activeBatch?.rowsById.set(write.row.id, write.action === "put" ? write.row : null);
+    });
+  }
+
+  /** Later than every version of the row that this device has seen, even with a slow clock. */
+  private createStamp(id: string, currentRow: Row | undefined): string {
+    const previousMs = currentRow ? Date.parse(currentRow.updatedAt) : this.lastStampMsById.get(id);
+    const stampMs = Math.max(this.options.clock.getNow().getTime(), (previousMs ?? 0) + 1);
+    this.lastStampMsById.set(id, stampMs);
+    return new Date(stampMs).toISOString();
+  }
+}
+
+function omitUndefined(fields: object): object {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+}
