@@ -24,6 +24,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .configure(crate::auth::configure_routes)
         .configure(crate::guest::configure_routes)
+        .configure(crate::extraction::configure_routes)
         .configure(crate::health::configure_routes)
         .configure(crate::sync::configure_routes)
         .configure(crate::users::configure_routes);

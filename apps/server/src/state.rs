@@ -3,10 +3,13 @@
 use std::{sync::Arc, time::Duration};
 
 use sqlx::{PgPool, postgres::PgPoolOptions};
+use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
 use crate::{config::Config, mail::Mailer, realtime::Hub, receipts::ReceiptVerifier};
 
+/// Bounds the processor time and memory that shop pages can take from other requests.
+const MAX_CONCURRENT_EXTRACTIONS: usize = 2;
 const POOL_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// The external services that each binary injects.
@@ -23,6 +26,7 @@ pub struct AppState {
     pub mailer: Arc<dyn Mailer>,
     pub receipt_verifier: Option<Arc<dyn ReceiptVerifier>>,
     pub hub: Arc<Hub>,
+    pub extraction_permits: Arc<Semaphore>,
     /// Cancelled when the server starts to shut down.
     pub shutdown: CancellationToken,
 }
@@ -35,6 +39,7 @@ impl AppState {
             mailer: services.mailer,
             receipt_verifier: services.receipt_verifier,
             hub: Arc::default(),
+            extraction_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_EXTRACTIONS)),
             shutdown: CancellationToken::new(),
         })
     }

@@ -5,4 +5,5 @@
 
 mod harness;
 
+mod product_extractions;
 mod resources;
