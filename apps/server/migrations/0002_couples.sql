@@ -23,7 +23,8 @@ CREATE INDEX ON couple_members (couple_id);
 
 CREATE TABLE purchases (
     transaction_id text PRIMARY KEY,
-    payer_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- The row outlives its payer's account, so that a new account cannot use the receipt again.
+    payer_id uuid REFERENCES users ON DELETE SET NULL,
     couple_id uuid REFERENCES couples ON DELETE SET NULL,
     plan plan NOT NULL,
     expires_at timestamptz,

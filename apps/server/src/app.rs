@@ -25,7 +25,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::auth::configure_routes)
         .configure(crate::guest::configure_routes)
         .configure(crate::extraction::configure_routes)
+        .configure(crate::couple::configure_routes)
         .configure(crate::health::configure_routes)
+        .configure(crate::realtime::configure_routes)
         .configure(crate::sync::configure_routes)
         .configure(crate::users::configure_routes);
 }

@@ -3,6 +3,7 @@
 pub mod app;
 pub mod auth;
 pub mod config;
+pub mod couple;
 pub mod crypto;
 pub mod error;
 pub mod extraction;

@@ -43,6 +43,7 @@ pub fn create_document() -> openapi::OpenApi {
             &mut path.delete,
         ];
         for operation in operations.into_iter().flatten() {
+            add_missing_descriptions(&mut operation.responses);
             operation
                 .responses
                 .responses
@@ -50,6 +51,17 @@ pub fn create_document() -> openapi::OpenApi {
         }
     }
     document
+}
+
+/// OpenAPI 3.1 requires a description of every response.
+fn add_missing_descriptions(responses: &mut openapi::Responses) {
+    for response in responses.responses.values_mut() {
+        if let openapi::RefOr::T(response) = response
+            && response.description.is_empty()
+        {
+            response.description = "Success".to_owned();
+        }
+    }
 }
 
 pub fn describe_json_response(description: &str, schema_name: &str) -> openapi::Response {

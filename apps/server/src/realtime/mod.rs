@@ -1,7 +1,12 @@
 //! Realtime events: published with `NOTIFY`, and delivered to each instance's sockets.
 
+mod connection;
 mod events;
+mod frames;
 mod hub;
+mod socket;
+mod subscriber;
 
 pub use events::{Event, forward_events, listen_for_events, publish_event};
 pub use hub::Hub;
+pub use socket::configure_routes;

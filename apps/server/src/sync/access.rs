@@ -58,6 +58,13 @@ impl Access {
             || (row.shared && self.get_readable_partner_id() == Some(row.owner_id))
     }
 
+    /// Returns the ID of the user's couple if it has an entitlement.
+    pub fn require_entitled_couple(&self) -> Result<Uuid, ErrorCode> {
+        self.couple_id
+            .filter(|_| self.is_entitled)
+            .ok_or(ErrorCode::EntitlementRequired)
+    }
+
     pub fn require_owner(&self, owner_id: Uuid) -> ApiResult<()> {
         if owner_id != self.user_id {
             return Err(ErrorCode::OwnerOnly.into());

@@ -38,6 +38,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 #[derive(Deserialize, IntoParams)]
 struct ChangesQuery {
     /// The `cursor` of the previous page. Without it, the full snapshot starts.
+    #[param(nullable = false)]
     cursor: Option<String>,
 }
 

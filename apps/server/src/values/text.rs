@@ -34,6 +34,7 @@ text_type!(
     Link, 0..=4096
 );
 text_type!(MessageBody, 1..=2000);
+text_type!(Receipt, 1..=60_000);
 
 validated_type!(
     /// An ISO 4217 code.
