@@ -16,17 +16,22 @@ use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     json::create_json_config,
     logging::RequestSpan,
+    security_headers::create_security_headers,
     state::AppState,
 };
 
 /// Registers every route. The OpenAPI document is collected from the same calls.
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
+        .configure(crate::account::configure_routes)
+        .configure(crate::apple::configure_routes)
         .configure(crate::auth::configure_routes)
-        .configure(crate::guest::configure_routes)
-        .configure(crate::extraction::configure_routes)
         .configure(crate::couple::configure_routes)
+        .configure(crate::export::configure_routes)
+        .configure(crate::extraction::configure_routes)
+        .configure(crate::guest::configure_routes)
         .configure(crate::health::configure_routes)
+        .configure(crate::photos::configure_routes)
         .configure(crate::realtime::configure_routes)
         .configure(crate::sync::configure_routes)
         .configure(crate::users::configure_routes);
@@ -43,6 +48,7 @@ pub fn create_app(
         InitError = (),
     >,
 > {
+    let security_headers = create_security_headers(&state.config);
     App::new()
         .into_utoipa_app()
         .configure(configure_routes)
@@ -52,6 +58,7 @@ pub fn create_app(
         .app_data(web::PathConfig::default().error_handler(reject_parameter))
         .app_data(web::QueryConfig::default().error_handler(reject_parameter))
         .default_service(web::to(reject_unknown_route))
+        .wrap(security_headers)
         .wrap(Compress::default())
         .wrap(TracingLogger::<RequestSpan>::new())
 }

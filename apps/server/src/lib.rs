@@ -1,11 +1,15 @@
 //! Keepdear's server.
 
+pub mod account;
 pub mod app;
+pub mod apple;
 pub mod auth;
+pub mod cleanup;
 pub mod config;
 pub mod couple;
 pub mod crypto;
 pub mod error;
+pub mod export;
 pub mod extraction;
 pub mod guest;
 pub mod health;
@@ -14,10 +18,12 @@ pub mod logging;
 pub mod mail;
 pub mod money;
 pub mod openapi;
+pub mod photos;
 pub mod rate_limit;
 pub mod realtime;
 pub mod receipts;
 pub mod resources;
+pub mod security_headers;
 pub mod server;
 pub mod state;
 pub mod sync;

@@ -21,6 +21,11 @@ use crate::{app::configure_routes, error::ApiError};
 )]
 struct BaseDocument;
 
+/// Describes a body of raw bytes.
+#[derive(utoipa::ToSchema)]
+#[schema(value_type = String, format = Binary)]
+pub struct BinaryContent(pub Vec<u8>);
+
 pub fn create_document() -> openapi::OpenApi {
     let app = App::new()
         .into_utoipa_app()

@@ -13,6 +13,7 @@ use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
 use crate::{
+    cleanup::run_cleanup,
     config::{Config, Environment},
     logging::initialize_logging,
     realtime,
@@ -92,6 +93,7 @@ pub async fn serve(
     // The background work never completes; it is dropped when the server has stopped.
     tokio::select! {
         result = server => result?,
+        () = run_cleanup(&state) => {}
         () = realtime::forward_events(event_listener, &state) => {}
         () = crate::guest::deliver_guest_mail(&state) => {}
     }

@@ -6,7 +6,14 @@ use sqlx::{PgPool, postgres::PgPoolOptions};
 use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
-use crate::{config::Config, mail::Mailer, realtime::Hub, receipts::ReceiptVerifier};
+use crate::{
+    apple::{APPLE_KEYS_URL, AppleVerifier},
+    config::Config,
+    mail::Mailer,
+    photos::{PhotoStore, UploadLimits},
+    realtime::Hub,
+    receipts::ReceiptVerifier,
+};
 
 /// Bounds the processor time and memory that shop pages can take from other requests.
 const MAX_CONCURRENT_EXTRACTIONS: usize = 2;
@@ -25,6 +32,10 @@ pub struct AppState {
     pub config: Arc<Config>,
     pub mailer: Arc<dyn Mailer>,
     pub receipt_verifier: Option<Arc<dyn ReceiptVerifier>>,
+    /// `None` without `APPLE_CLIENT_ID`.
+    pub apple_verifier: Option<Arc<AppleVerifier>>,
+    pub photo_store: PhotoStore,
+    pub upload_limits: UploadLimits,
     pub hub: Arc<Hub>,
     pub extraction_permits: Arc<Semaphore>,
     /// Cancelled when the server starts to shut down.
@@ -33,8 +44,14 @@ pub struct AppState {
 
 impl AppState {
     pub fn new(config: Config, services: Services) -> anyhow::Result<Self> {
+        let apple_verifier = (config.apple_client_id.as_deref())
+            .map(|client_id| AppleVerifier::new(client_id, APPLE_KEYS_URL))
+            .transpose()?;
         Ok(Self {
             pool: create_pool(&config),
+            apple_verifier: apple_verifier.map(Arc::new),
+            photo_store: PhotoStore::open(&config)?,
+            upload_limits: UploadLimits::default(),
             config: Arc::new(config),
             mailer: services.mailer,
             receipt_verifier: services.receipt_verifier,

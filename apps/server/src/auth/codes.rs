@@ -43,7 +43,7 @@ pub enum CodePurpose {
 }
 
 impl CodePurpose {
-    fn get_key(self) -> String {
+    pub fn get_key(self) -> String {
         match self {
             Self::SignIn => "sign-in".to_owned(),
             Self::EmailChange { user_id } => format!("email-change:{user_id}"),

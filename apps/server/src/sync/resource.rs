@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::access::Access;
 use crate::error::ApiResult;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, sqlx::Type)]
 #[serde(rename_all = "kebab-case")]
 #[sqlx(type_name = "resource_kind", rename_all = "kebab-case")]
 pub enum ResourceKind {
