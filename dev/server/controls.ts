@@ -1,9 +1,10 @@
 import type { ResourceName, Row, Schemas } from "@keepdear/api";
 import { addMessage, addPurchase, linkUsers, unlinkCouple } from "./couples";
 import { throwError } from "./errors";
+import { addPledge, type PledgeRequest } from "./guest/reservations";
 import { createSession, revokeAllSessions } from "./sessions";
 import type { ServerState, StoredRow } from "./state";
-import { storeChanges } from "./sync/storeChanges";
+import { storeChanges, storePhotoContent } from "./sync/storeChanges";
 
 /** Direct access to the server's state, for tests and screenshots. It bypasses validation. */
 export type StateControls = {
@@ -18,10 +19,18 @@ export type StateControls = {
   listRows<Resource extends ResourceName>(resource: Resource): Row<Resource>[];
   /** Stores the bytes of a seeded `photos` row, and marks it as uploaded. */
   seedPhotoContent(photoId: string, bytes: Uint8Array): void;
+  /** Reserves or splits a wish item as a guest, and returns the cancel token. */
+  seedPledge(itemId: string, request: PledgeRequest): string;
+  /** Sets the extraction result for the page at `url`. Omitted fields are null. */
+  seedProduct(url: string, product: Partial<Schemas["ProductExtraction"]>): void;
+  /** Makes Apple sign-in accept `identityToken`. */
+  seedAppleIdentity(identityToken: string, email: string): void;
   /** Given a `plan`, `payerId` also buys it. */
   linkCouple(payerId: string, partnerId: string, plan?: Schemas["Plan"]): void;
   unlinkCouple(userId: string): void;
   grantPlan(payerId: string, plan: Schemas["Plan"]): void;
+  /** With false, the server acts as one without a receipt verifier. */
+  setPurchasesAvailable(areAvailable: boolean): void;
   expirePlans(): void;
   expireInvites(): void;
   /** Appends to the chat, oldest first, and delivers to open sockets. */
@@ -47,18 +56,24 @@ export function createStateControls(state: ServerState): StateControls {
       );
     },
     listRows: (resource) => state.listRows(resource),
-    seedPhotoContent(id, bytes) {
-      const photo = state.findRow("photos", id) ?? throwError(404, "not_found");
-      state.photoContents.set(id, bytes);
-      storeChanges(state, [{ resource: "photos", id, row: { ...photo, uploaded: true } }]);
-    },
+    seedPhotoContent: (id, bytes) => storePhotoContent(state, id, bytes),
+    seedPledge: (itemId, request) =>
+      addPledge(
+        state,
+        state.findRow("wish-items", itemId) ?? throwError(404, "not_found"),
+        request,
+      ),
+    seedProduct: (url, product) => void state.products.set(url, product),
+    seedAppleIdentity: (identityToken, email) => void state.appleEmails.set(identityToken, email),
     linkCouple(payerId, partnerId, plan) {
       linkUsers(state, [payerId, partnerId]);
       if (plan) addPurchase(state, payerId, plan);
     },
-    unlinkCouple: (userId) =>
-      unlinkCouple(state, state.findCouple(userId) ?? throwError(409, "not_linked")),
+    unlinkCouple: (userId) => unlinkCouple(state, userId),
     grantPlan: (payerId, plan) => addPurchase(state, payerId, plan),
+    setPurchasesAvailable(areAvailable) {
+      state.arePurchasesAvailable = areAvailable;
+    },
     expirePlans() {
       for (const purchase of state.purchases.values()) purchase.expiresAt = state.getTime();
     },

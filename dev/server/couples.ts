@@ -5,17 +5,32 @@ import { restrictVisibility } from "./sync/storeChanges";
 
 const PLAN_DURATIONS_MS = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS, lifetime: Infinity };
 
-export function linkUsers(state: ServerState, userIds: Couple["userIds"]): void {
+export function linkUsers(
+  state: ServerState,
+  userIds: Couple["userIds"],
+  coupleId = state.createId(),
+): void {
   if (userIds.some((userId) => state.findCouple(userId))) throwError(409, "already_linked");
-  state.couples.add({ id: state.createId(), userIds, messages: [] });
+  for (const userId of userIds) withdrawInvite(state, userId);
+  state.couples.add({ id: coupleId, userIds, messages: [] });
   state.notifyMembers(userIds[0]);
 }
 
-export function unlinkCouple(state: ServerState, couple: Couple): void {
-  state.couples.delete(couple);
-  state.formerCouples.push(couple);
-  restrictVisibility(state);
-  state.sendToUsers(couple.userIds, { type: "sync:changed" });
+/** Ends the user's pending or active couple, if there is one. */
+export function unlinkCouple(state: ServerState, userId: string): void {
+  withdrawInvite(state, userId);
+  const couple = state.findCouple(userId);
+  if (couple) {
+    state.couples.delete(couple);
+    state.formerCouples.push(couple);
+    restrictVisibility(state);
+  }
+  state.sendToUsers(couple?.userIds ?? [userId], { type: "sync:changed" });
+}
+
+function withdrawInvite(state: ServerState, inviterId: string): void {
+  const invite = state.findOpenInvite(inviterId);
+  if (invite) invite.expiresAt = state.getTime();
 }
 
 export function addPurchase(

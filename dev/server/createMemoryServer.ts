@@ -6,11 +6,27 @@ import { createHttpAdapter } from "./httpAdapter";
 import { dispatchRequest, type HttpRequest } from "./router";
 import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
+import { coupleRoutes } from "./routes/couple";
+import { extractionRoutes } from "./routes/extraction";
+import { guestRoutes } from "./routes/guest";
+import { partnerRoutes } from "./routes/partner";
+import { photoRoutes } from "./routes/photos";
+import { purchaseRoutes } from "./routes/purchases";
 import { syncRoutes } from "./routes/sync";
 import { openSocket } from "./socket";
 import { PUBLIC_URL, ServerState } from "./state";
 
-const ROUTES = [...authRoutes, ...accountRoutes, ...syncRoutes];
+const ROUTES = [
+  ...authRoutes,
+  ...accountRoutes,
+  ...syncRoutes,
+  ...photoRoutes,
+  ...coupleRoutes,
+  ...purchaseRoutes,
+  ...partnerRoutes,
+  ...guestRoutes,
+  ...extractionRoutes,
+];
 
 export type MemoryServer = StateControls &
   FaultControls & {

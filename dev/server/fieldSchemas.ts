@@ -21,3 +21,5 @@ export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 export const tokenSchema = z.string().regex(/^[\w-]{22}$/);
 export const emailSchema = z.string().trim().toLowerCase().pipe(z.email());
+export const codeRequestSchema = z.object({ email: emailSchema });
+export const codeSubmissionSchema = codeRequestSchema.extend({ code: z.string() });

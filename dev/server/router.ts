@@ -12,7 +12,7 @@ export type HttpRequest = {
 
 export type HttpResponse = { status: number; body: unknown };
 
-type RouteContext = { state: ServerState; accessToken: string | undefined };
+export type RouteContext = { state: ServerState; accessToken: string | undefined };
 
 type UntypedInput = Pick<HttpRequest, "query" | "body"> & { path: Record<string, string> };
 

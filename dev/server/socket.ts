@@ -3,7 +3,7 @@ import { z } from "zod";
 import { addMessage } from "./couples";
 import { convertError, parseInput, throwError } from "./errors";
 import { idSchema, messageSchema } from "./fieldSchemas";
-import { requireSharedWishlist } from "./reservations";
+import { requireSharedWishlist } from "./guest/wishlists";
 import { requireSession } from "./sessions";
 import type { ServerState, Socket } from "./state";
 
@@ -64,7 +64,7 @@ function authenticate(
 ): Socket["audience"] {
   return "accessToken" in credentials
     ? { session: requireSession(state, credentials.accessToken) }
-    : { wishlistId: requireSharedWishlist(state, credentials.shareToken).id };
+    : { wishlistId: requireSharedWishlist({ state }, credentials.shareToken).id };
 }
 
 /** Uses a promise, because Jest's fake timers also hold back `queueMicrotask`. */

@@ -25,7 +25,13 @@ export type Tombstone = {
 /** What one pull returned. A cursor names a snapshot, and the next pull sends the difference. */
 export type Snapshot = { accessState: string; rows: Map<string, StoredRow> };
 
-export type Invite = { inviterId: string; expiresAt: number; isUsed: boolean };
+export type Invite = {
+  code: string;
+  coupleId: string;
+  inviterId: string;
+  expiresAt: number;
+  isUsed: boolean;
+};
 
 /** `expiresAt` is infinite for the lifetime plan. */
 export type Purchase = {
@@ -36,6 +42,26 @@ export type Purchase = {
 };
 
 export type Couple = { id: string; userIds: [string, string]; messages: Schemas["Message"][] };
+
+export type Pledge = {
+  cancelToken: string;
+  guestName: string;
+  /** Null for a solo reservation. */
+  amount: number | null;
+  note: string;
+  idempotencyKey?: string | null;
+  /** The item as it was when the guest pledged. */
+  item: Row<"wish-items">;
+  isCancelled: boolean;
+};
+
+export type Reservation = {
+  itemId: string;
+  mode: Schemas["ReservationMode"];
+  status: Schemas["ReservationStatus"];
+  currency: string;
+  pledges: Pledge[];
+};
 
 export type Socket = {
   audience: { session: Session } | { wishlistId: string };
@@ -56,8 +82,14 @@ export class ServerState {
   readonly formerCouples: Couple[] = [];
   readonly purchases = new Map<string, Purchase>();
   readonly photoContents = new Map<string, Uint8Array>();
+  readonly reservations: Reservation[] = [];
+  /** By identity token. */
+  readonly appleEmails = new Map<string, string>();
+  /** By page URL. */
+  readonly products = new Map<string, Partial<Schemas["ProductExtraction"]>>();
   readonly sockets = new Set<Socket>();
   isOnline = true;
+  arePurchasesAvailable = true;
   private readonly clock: Pick<Clock, "getNow">;
   private sequenceNumber = 0;
 
@@ -96,8 +128,19 @@ export class ServerState {
     return stored?.resource === resource ? (stored.row as Row<Resource>) : undefined;
   }
 
+  getDisplayName(userId: string): string {
+    return this.users.get(userId)?.displayName ?? "";
+  }
+
   findCouple(userId: string): Couple | undefined {
     return [...this.couples].find((couple) => couple.userIds.includes(userId));
+  }
+
+  findOpenInvite(userId: string): Invite | undefined {
+    return [...this.invites.values()].find(
+      ({ inviterId, isUsed, expiresAt }) =>
+        inviterId === userId && !isUsed && expiresAt > this.getTime(),
+    );
   }
 
   findPartnerId(userId: string): string | undefined {

@@ -1,4 +1,6 @@
 import type { Row, RowChange } from "@keepdear/api";
+import { throwNotFound } from "../errors";
+import { updateReservationStatus } from "../guest/splits";
 import type { ServerState, StoredRow } from "../state";
 import { canRead, findParent, getShareToken, isShared } from "./access";
 
@@ -35,12 +37,19 @@ export function storeChanges(
     }
   }
   restrictVisibility(state);
+  for (const { id } of changes) updateReservationStatus(state, id);
 
   const audience = getAudience(state, listChangedRows());
   state.sendToUsers([...previousAudience.userIds, ...audience.userIds], { type: "sync:changed" });
   for (const wishlistId of new Set([...previousAudience.wishlistIds, ...audience.wishlistIds])) {
     state.notifyGuests(wishlistId);
   }
+}
+
+export function storePhotoContent(state: ServerState, id: string, bytes: Uint8Array): void {
+  const photo = state.findRow("photos", id) ?? throwNotFound();
+  state.photoContents.set(id, bytes);
+  storeChanges(state, [{ resource: "photos", id, row: { ...photo, uploaded: true } }]);
 }
 
 /** Unshares every row that may not be shared, and ends its assignment to the partner. */
