@@ -1,6 +1,8 @@
+import type { ResourceName, Row } from "@keepdear/api";
 import type { Account } from "@keepdear/mobile/src/session/Account";
 import { SessionManager } from "@keepdear/mobile/src/session/SessionManager";
 import type { Session } from "@keepdear/mobile/src/session/storedSession";
+import { listRows } from "@keepdear/mobile/src/sync/selectors";
 import {
   createFakeServices,
   type FakeServices,
@@ -26,6 +28,11 @@ export class TestDevice {
   async signIn(session: Session): Promise<void> {
     await this.sessions.startSession(session);
     await this.syncNow();
+  }
+
+  /** The rows that the screens would show, oldest first. */
+  listRows<Resource extends ResourceName>(resource: Resource): readonly Row<Resource>[] {
+    return listRows(this.account.replica.getTables()[resource]);
   }
 
   syncNow(): Promise<void> {

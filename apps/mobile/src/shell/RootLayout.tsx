@@ -22,6 +22,9 @@ export function RootLayout(): ReactElement {
     return () => void sessions.dispose();
   }, [sessions]);
 
+  // A crash can leave picker copies and decrypted vault files behind.
+  useEffect(() => void services.files.clearTemporaryFiles(), [services]);
+
   useEffect(() => {
     if (isReady) services.splash.hide();
   }, [isReady, services]);

@@ -1,0 +1,141 @@
+import { setUpDevices } from "@keepdear/dev/testing/setUpDevices";
+
+const fixture = setUpDevices();
+const MUM = { name: "Mum", relation: "parent", closeness: 5 };
+
+function listWrites() {
+  return fixture.server.requests.filter(({ method }) => ["put", "delete"].includes(method));
+}
+
+test("a new row shows before it is sent", async () => {
+  const device = await fixture.createDevice();
+
+  device.account.writer.createRow("gift-ideas", { title: "Scarf" });
+
+  expect(device.listRows("gift-ideas")).toMatchObject([{ title: "Scarf" }]);
+  expect(listWrites()).toEqual([]);
+});
+
+test("an update that changes no field queues nothing", async () => {
+  const device = await fixture.createDevice();
+  const { id } = device.account.writer.createRow("people", MUM);
+  await device.syncNow();
+
+  device.account.writer.updateRow("people", id, MUM);
+
+  expect(device.account.replica.store.getState().unsentWrites).toEqual([]);
+});
+
+test("an edit on a phone with a slow clock is stamped after the row it edits", async () => {
+  const device = await fixture.createDevice();
+  const person = device.account.writer.createRow("people", MUM);
+  device.services.clock.setNow("2001-01-01T00:00:00Z");
+
+  device.account.writer.updateRow("people", person.id, { name: "Mother" });
+
+  const [{ updatedAt }] = device.listRows("people");
+  expect(Date.parse(updatedAt)).toBe(Date.parse(person.updatedAt) + 1);
+});
+
+test("an offline rename does not turn sharing back on", async () => {
+  const [phone, tablet] = [await fixture.createDevice(), await fixture.createDevice()];
+  const fields = { title: "List", shareToken: "a".repeat(22), sharingEnabled: true };
+  const { id } = phone.account.writer.createRow("wishlists", fields);
+  await jest.advanceTimersByTimeAsync(10);
+  tablet.services.network.setOnline(false);
+  phone.account.writer.updateRow("wishlists", id, { sharingEnabled: false });
+  await jest.advanceTimersByTimeAsync(10);
+
+  tablet.account.writer.updateRow("wishlists", id, { title: "Renamed" });
+  tablet.services.network.setOnline(true);
+  await tablet.syncNow();
+
+  expect(fixture.server.listRows("wishlists")).toMatchObject([
+    { title: "Renamed", sharingEnabled: false },
+  ]);
+});
+
+test("deleting a person removes their ideas at once", async () => {
+  const device = await fixture.createDevice();
+  const { writer } = device.account;
+  const person = writer.createRow("people", MUM);
+  writer.createRow("gift-ideas", { personId: person.id, title: "Scarf" });
+
+  writer.deleteRow("people", person.id);
+
+  expect(device.listRows("gift-ideas")).toEqual([]);
+});
+
+test("a task outlives its deleted date without the reference", async () => {
+  const device = await fixture.createDevice();
+  const { writer } = device.account;
+  const fields = { title: "Party", type: "other", date: "2027-03-01", repeatsYearly: false };
+  const event = writer.createRow("date-events", fields);
+  writer.createRow("tasks", { dateEventId: event.id, title: "Book" });
+
+  writer.deleteRow("date-events", event.id);
+
+  expect(device.listRows("tasks")).toMatchObject([{ title: "Book", dateEventId: null }]);
+});
+
+test("a batch notifies the screens once", async () => {
+  const device = await fixture.createDevice();
+  const { writer, replica } = device.account;
+  const listener = jest.fn();
+  replica.store.subscribe(listener);
+
+  writer.batchWrites(() => {
+    const { id } = writer.createRow("people", MUM);
+    writer.updateRow("people", id, { closeness: 1 });
+  });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(device.listRows("people")).toMatchObject([{ closeness: 1 }]);
+});
+
+describe("a held deletion", () => {
+  async function holdDeletion() {
+    const device = await fixture.createDevice();
+    const { writer } = device.account;
+    const person = writer.createRow("people", MUM);
+    writer.createRow("preferences", { personId: person.id, kind: "like", label: "Tea" });
+    await device.syncNow();
+    const heldWrites = writer.holdWrites(() => writer.deleteRow("people", person.id));
+    await device.syncNow();
+    return { device, heldWrites };
+  }
+
+  test("is not sent while its Undo is offered", async () => {
+    await holdDeletion();
+
+    expect(fixture.server.listRows("people")).toHaveLength(1);
+  });
+
+  test("is undone together with its children", async () => {
+    const { device, heldWrites } = await holdDeletion();
+
+    heldWrites.undo();
+    heldWrites.release();
+    await device.syncNow();
+
+    expect(device.listRows("preferences")).toMatchObject([{ label: "Tea" }]);
+  });
+
+  test("is sent once it is released", async () => {
+    const { device, heldWrites } = await holdDeletion();
+
+    heldWrites.release();
+    await device.syncNow();
+
+    expect(fixture.server.listRows("people")).toEqual([]);
+  });
+
+  test("is sent after a restart", async () => {
+    const { device } = await holdDeletion();
+
+    await device.restart();
+    await device.syncNow();
+
+    expect(fixture.server.listRows("people")).toEqual([]);
+  });
+});
