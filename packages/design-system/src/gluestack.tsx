@@ -5,7 +5,7 @@
 import { config } from "@gluestack-ui/config";
 import * as Gluestack from "@gluestack-ui/themed";
 import type { ComponentType, ReactElement, ReactNode } from "react";
-import type { ActivityIndicatorProps, SwitchProps, ViewProps } from "react-native";
+import type { SwitchProps, ViewProps } from "react-native";
 import type { ColorScheme } from "./theme/colors";
 
 const { Badge, Card, Divider, HStack, VStack } = config.components;
@@ -31,13 +31,12 @@ export const BaseCard: ComponentType<ContainerProps & { variant: "ghost" }> = Gl
 export const BaseDivider: ComponentType<Pick<ViewProps, "style">> = Gluestack.Divider;
 export const BaseHStack: ComponentType<ContainerProps> = Gluestack.HStack;
 export const BaseVStack: ComponentType<ContainerProps> = Gluestack.VStack;
-export const BaseSpinner: ComponentType<
-  Pick<ActivityIndicatorProps, "aria-label" | "aria-hidden"> & { color: string }
-> = Gluestack.Spinner;
+export const BaseSpinner: ComponentType<{ color: string }> = Gluestack.Spinner;
 export const BaseSwitch: ComponentType<
-  Pick<SwitchProps, "aria-label" | "value" | "onValueChange" | "disabled"> & {
+  Pick<SwitchProps, "accessibilityLabel" | "value" | "onValueChange" | "disabled"> & {
     trackColor: { true: string; false: string };
     thumbColor: string;
+    activeThumbColor: string;
     ios_backgroundColor: string;
   }
 > = Gluestack.Switch;

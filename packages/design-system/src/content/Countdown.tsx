@@ -5,8 +5,8 @@ import { fonts } from "../theme/typography";
 
 const numeralStyles = {
   small: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 28 },
-  medium: { fontFamily: fonts.serif, fontSize: 48, lineHeight: 56 },
-  large: { fontFamily: fonts.serif, fontSize: 64, lineHeight: 72 },
+  medium: { fontFamily: fonts.serif, fontSize: 48, lineHeight: 56, marginBottom: -4 },
+  large: { fontFamily: fonts.serif, fontSize: 64, lineHeight: 72, marginBottom: -8 },
 };
 
 interface CountdownProps {
@@ -24,6 +24,7 @@ export function Countdown({ value, unit, size = "small", tone }: CountdownProps)
   return (
     <Text tone={tone} maxFontSizeMultiplier={isSmall ? 2 : 1.3} style={numeralStyles[size]}>
       {value}
+      {unit !== undefined && " "}
       {unit !== undefined && (
         <Text
           variant={isSmall ? "caption" : "heading"}
@@ -31,7 +32,7 @@ export function Countdown({ value, unit, size = "small", tone }: CountdownProps)
           // On a phone, a nested line height would replace that of the whole line.
           style={{ lineHeight }}
         >
-          {` ${unit}`}
+          {unit}
         </Text>
       )}
     </Text>

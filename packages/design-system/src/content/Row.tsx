@@ -42,7 +42,10 @@ export function Row(props: RowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const followsRow = useContext(RowDividerContext);
-  const dividerStyle = (props.hasDivider ?? followsRow) && styles.divider;
+  const hasDivider = props.hasDivider ?? followsRow;
+  // At large font scales a wide control wraps under the text, so the divider spans the row.
+  const dividerStyle = hasDivider && !isLargeText && styles.divider;
+  const mainStyle = [styles.main, isLargeText && styles.wideMain];
   const maxLineCount = props.maxLineCount ?? (isLargeText ? 4 : 2);
   const trailingValue =
     typeof trailing === "string" ? <Text variant="bodyStrong">{trailing}</Text> : trailing;
@@ -71,7 +74,7 @@ export function Row(props: RowProps): ReactElement {
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && [styles.wrappingRow, hasDivider && styles.divider]]}>
       {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
       {onPress ? (
         <Touchable
@@ -81,12 +84,12 @@ export function Row(props: RowProps): ReactElement {
           feedback="highlight"
           onPress={onPress}
           onLongPress={props.onLongPress}
-          style={styles.main}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {trailingControl ? (
         <View style={[styles.trailingControl, dividerStyle]}>{trailingControl}</View>
@@ -97,6 +100,7 @@ export function Row(props: RowProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row" },
+  wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end" },
   // The negative margin lets the pressed highlight extend past the text.
   main: {
     flex: 1,
@@ -106,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
   },
+  wideMain: { minWidth: "65%" },
   leading: { justifyContent: "center", paddingVertical: spacing.sm },
   body: {
     flex: 1,
@@ -126,5 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.xs,
     paddingLeft: spacing.md,
+    paddingVertical: 2,
   },
 }));

@@ -47,10 +47,10 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: "50%",
+    maxWidth: "60%",
     minHeight: sizes.touchTarget,
     justifyContent: "center",
   },

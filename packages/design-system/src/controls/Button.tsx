@@ -64,7 +64,11 @@ export function Button({
       ]}
     >
       <View style={[styles.content, styles[size], styles[variant]]}>
-        {isSpinnerVisible && <BaseSpinner aria-hidden color={getToneColor(colors, tone)} />}
+        {isSpinnerVisible && (
+          <View aria-hidden>
+            <BaseSpinner color={getToneColor(colors, tone)} />
+          </View>
+        )}
         {!isSpinnerVisible && icon && <Icon icon={icon} size={isSmall ? 16 : 20} tone={tone} />}
         <Text
           variant={isSmall ? "labelStrong" : "bodyStrong"}

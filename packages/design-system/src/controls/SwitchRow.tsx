@@ -20,12 +20,13 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
       maxLineCount={0}
       trailingControl={
         <BaseSwitch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ true: colors.accent, false: colors.outline }}
           thumbColor={colors.switchThumb}
+          activeThumbColor={colors.switchThumb}
           ios_backgroundColor={colors.outline}
         />
       }

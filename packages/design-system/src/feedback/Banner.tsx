@@ -9,6 +9,7 @@ import { Icon } from "../primitives/Icon";
 import { Text } from "../primitives/Text";
 import { radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles, useTheme } from "../theme/theme";
+import { useIsLargeText } from "../theme/typography";
 
 const iconsByKind = { info: Info, offline: WifiOff, warning: TriangleAlert, error: TriangleAlert };
 
@@ -30,6 +31,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors, hues } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isUrgent = kind === "warning" || kind === "error";
   const urgentColor = kind === "error" ? colors.danger : hues.amber.foreground;
   return (
@@ -40,7 +42,7 @@ export function Banner({
         aria-live="polite"
         variant="caption"
         tone={isUrgent ? "default" : "secondary"}
-        style={styles.message}
+        style={[styles.message, isLargeText && styles.wideMessage]}
       >
         {message}
       </Text>
@@ -52,11 +54,15 @@ export function Banner({
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
     backgroundColor: colors.surface,
   },
   inset: { paddingHorizontal: spacing.md, borderRadius: radii.md },
   fullWidth: { paddingHorizontal: sizes.gutter },
   message: { flex: 1, paddingVertical: spacing.md },
+  // Wraps the action under the message.
+  wideMessage: { minWidth: "80%" },
 }));

@@ -28,7 +28,13 @@ export function DelayedSpinner(): ReactElement {
   const isVisible = useIsSpinnerVisible(true);
   return (
     <View style={styles.container}>
-      {isVisible && <BaseSpinner aria-label={labels.loading} color={colors.accent} />}
+      {isVisible && (
+        <View accessible role="progressbar" aria-label={labels.loading}>
+          <View aria-hidden>
+            <BaseSpinner color={colors.accent} />
+          </View>
+        </View>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type RefObject, useRef } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Easing, Keyboard, Pressable, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { durationsMs } from "../theme/metrics";
@@ -55,6 +55,12 @@ export function OverlayLayer({
   const isSliding = !useReducedMotion() && entry.kind === "sheet";
   const enterDurationMs = isSliding ? durationsMs.slow : durationsMs.fast;
   const exitDurationMs = isSliding ? durationsMs.medium : durationsMs.fast;
+  const { height } = useWindowDimensions();
+  const slideIn = {
+    from: { transform: [{ translateY: height }] },
+    to: { transform: [{ translateY: 0 }] },
+    easing: Easing.out(Easing.cubic),
+  };
   useToastAtTop(isOpen);
 
   function close() {
@@ -80,13 +86,18 @@ export function OverlayLayer({
   }
 
   return (
-    // A closing layer ignores touches, so that a double tap cannot submit twice.
-    <View aria-hidden={!isTopmost} style={[styles.layer, !isOpen && styles.closing]}>
+    // A closing layer absorbs touches, so that a double tap reaches neither it nor the page.
+    <View
+      aria-hidden={!isTopmost}
+      collapsable={false}
+      pointerEvents={isOpen ? "auto" : "box-only"}
+      style={styles.layer}
+    >
       <Modal
         isVisible={isOpen}
         coverScreen={false}
         useNativeDriver
-        animationIn={isSliding ? "slideInUp" : "fadeIn"}
+        animationIn={isSliding ? slideIn : "fadeIn"}
         animationOut={isSliding ? "slideOutDown" : "fadeOut"}
         animationInTiming={enterDurationMs}
         animationOutTiming={exitDurationMs}
@@ -111,7 +122,6 @@ export function OverlayLayer({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-  closing: { pointerEvents: "none" },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   modal: { margin: 0 },
 }));

@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
-import { Animated, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from "react";
+import { AccessibilityInfo, Animated, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "../controls/IconAction";
@@ -48,6 +48,10 @@ export function Sheet({
     handlersRef.current = { onDismissRequest: requestDismiss, onClosed };
   });
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   const { translateY, panHandlers } = useSwipeDown(() => {
     void requestDismiss();
     return !isDirty;
@@ -65,11 +69,11 @@ export function Sheet({
         aria-label={title}
         style={[styles.panel, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
       >
-        <View {...panHandlers}>
+        <View collapsable={false} {...panHandlers}>
           <View style={styles.handle} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+              <Text role="heading" variant="heading" numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (
@@ -112,11 +116,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: sizes.gutter,
     paddingRight: spacing.xs,
   },
-  titles: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+  titles: { flex: 1, userSelect: "none", gap: 2, paddingVertical: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: sizes.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
 }));

@@ -49,8 +49,11 @@ export function ToastView({ content, isAtTop, onDismiss }: ToastViewProps): Reac
       ? { top: insets.top + spacing.sm }
       : { bottom: insets.bottom + BOTTOM_CLEARANCE };
   return (
-    // Only the action takes touches, so that the content under the toast stays usable.
-    <Animated.View pointerEvents="box-none" style={[styles.toast, position, { opacity }]}>
+    // Over a sheet only the action takes touches, so that the sheet's close button stays usable.
+    <Animated.View
+      pointerEvents={isAtTop ? "box-none" : "auto"}
+      style={[styles.toast, position, { opacity }]}
+    >
       {content.tone === "danger" && <Icon icon={TriangleAlert} size={18} tone="danger" />}
       <Text role="alert" variant="label" style={styles.message}>
         {content.message}

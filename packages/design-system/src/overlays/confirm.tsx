@@ -1,5 +1,5 @@
-import { useCallback } from "react";
-import { ScrollView, View } from "react-native";
+import { useCallback, useEffect } from "react";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { Button } from "../controls/Button";
 import { useLabels } from "../labels";
 import { Text } from "../primitives/Text";
@@ -23,6 +23,9 @@ interface ConfirmationPanelProps extends Confirmation {
 function ConfirmationPanel(props: ConfirmationPanelProps) {
   const styles = useStyles();
   const labels = useLabels();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(props.title);
+  }, [props.title]);
   return (
     <View role="alertdialog" aria-label={props.title} style={styles.panel}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

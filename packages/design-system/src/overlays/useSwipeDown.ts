@@ -28,6 +28,7 @@ export function useSwipeDown(onSwipe: () => boolean): SwipeDown {
       }).start();
     const { panHandlers } = PanResponder.create({
       onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
       onPanResponderRelease: (_event, { dy, vy }) => {
         const isSwipe = dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY;

@@ -7,7 +7,7 @@ import { sizes, spacing } from "../theme/metrics";
 import { createThemedStyles, useTheme } from "../theme/theme";
 import { FloatingAddButton, type FloatingAddButtonProps } from "./FloatingAddButton";
 
-const GRADIENT_HEIGHT = 190;
+const GRADIENT_HEIGHT = 170;
 const HEADING_SCROLL_OFFSET = 96;
 
 export const IsHeadingScrolledContext = createContext(false);

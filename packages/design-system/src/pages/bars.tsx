@@ -34,7 +34,7 @@ export function TitleBar({ title, eyebrow, actions }: TitleBarProps): ReactEleme
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
       </View>

@@ -21,7 +21,7 @@ export function Text({ variant, tone, align, style, ...props }: TextProps): Reac
   return (
     <IsNestedContext value={true}>
       <NativeText
-        maxFontSizeMultiplier={variant === "title" ? 1.5 : undefined}
+        maxFontSizeMultiplier={variant === "title" || variant === "heading" ? 1.5 : undefined}
         {...props}
         style={[
           resolvedVariant && textVariants[resolvedVariant],
