@@ -33,7 +33,10 @@ export const BaseHStack: ComponentType<ContainerProps> = Gluestack.HStack;
 export const BaseVStack: ComponentType<ContainerProps> = Gluestack.VStack;
 export const BaseSpinner: ComponentType<{ color: string }> = Gluestack.Spinner;
 export const BaseSwitch: ComponentType<
-  Pick<SwitchProps, "accessibilityLabel" | "value" | "onValueChange" | "disabled"> & {
+  Pick<
+    SwitchProps,
+    "accessible" | "accessibilityLabel" | "value" | "onValueChange" | "disabled"
+  > & {
     trackColor: { true: string; false: string };
     thumbColor: string;
     activeThumbColor: string;

@@ -20,6 +20,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
       maxLineCount={0}
       trailingControl={
         <BaseSwitch
+          accessible
           accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
