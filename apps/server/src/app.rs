@@ -3,9 +3,10 @@
 use std::fmt::Display;
 
 use actix_web::{
-    App, HttpRequest, HttpResponse,
+    App, HttpMessage, HttpRequest, HttpResponse, ResponseError,
     body::MessageBody,
     dev::{ServiceFactory, ServiceRequest, ServiceResponse},
+    http::header::Accept,
     middleware::Compress,
     web,
 };
@@ -13,9 +14,10 @@ use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::{AppExt, service_config::ServiceConfig};
 
 use crate::{
-    error::{ApiError, ApiResult, ErrorCode},
+    error::{ApiError, ErrorCode},
     json::create_json_config,
     logging::RequestSpan,
+    pages::PageError,
     security_headers::create_security_headers,
     state::AppState,
 };
@@ -53,6 +55,7 @@ pub fn create_app(
         .into_utoipa_app()
         .configure(configure_routes)
         .into_app()
+        .configure(crate::pages::configure_routes)
         .app_data(web::Data::new(state))
         .app_data(create_json_config())
         .app_data(web::PathConfig::default().error_handler(reject_parameter))
@@ -67,6 +70,12 @@ fn reject_parameter(error: impl Display, _: &HttpRequest) -> actix_web::Error {
     ApiError::new(ErrorCode::InvalidValue, error.to_string()).into()
 }
 
-async fn reject_unknown_route() -> ApiResult<HttpResponse> {
-    Err(ErrorCode::NotFound.into())
+/// A browser gets a page, and an API client the JSON error body.
+async fn reject_unknown_route(request: HttpRequest) -> HttpResponse {
+    match request.get_header::<Accept>() {
+        Some(accept) if accept.preference().subtype() == "html" => {
+            PageError::PAGE_NOT_FOUND.error_response()
+        }
+        _ => ApiError::from(ErrorCode::NotFound).error_response(),
+    }
 }

@@ -18,6 +18,7 @@ pub mod logging;
 pub mod mail;
 pub mod money;
 pub mod openapi;
+pub mod pages;
 pub mod photos;
 pub mod rate_limit;
 pub mod realtime;

@@ -10,6 +10,7 @@ use crate::{
     apple::{APPLE_KEYS_URL, AppleVerifier},
     config::Config,
     mail::Mailer,
+    pages::WishlistCache,
     photos::{PhotoStore, UploadLimits},
     realtime::Hub,
     receipts::ReceiptVerifier,
@@ -37,6 +38,7 @@ pub struct AppState {
     pub photo_store: PhotoStore,
     pub upload_limits: UploadLimits,
     pub hub: Arc<Hub>,
+    pub wishlist_cache: WishlistCache,
     pub extraction_permits: Arc<Semaphore>,
     /// Cancelled when the server starts to shut down.
     pub shutdown: CancellationToken,
@@ -56,6 +58,7 @@ impl AppState {
             mailer: services.mailer,
             receipt_verifier: services.receipt_verifier,
             hub: Arc::default(),
+            wishlist_cache: WishlistCache::default(),
             extraction_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_EXTRACTIONS)),
             shutdown: CancellationToken::new(),
         })

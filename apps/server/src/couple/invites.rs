@@ -207,8 +207,29 @@ async fn attempt_code(
     load_invite(&mut *state.pool.acquire().await?, code).await
 }
 
-async fn load_invite(connection: &mut PgConnection, code: &str) -> ApiResult<StoredInvite> {
+/// Names the inviter of an open invite to a visitor without an account, as one rate-limited attempt.
+pub async fn find_inviter_name(
+    state: &AppState,
+    client: ClientAddress,
+    code: &str,
+) -> ApiResult<String> {
+    ATTEMPTS_PER_ADDRESS.count_request(state, client).await?;
+    let invite = load_invite(&mut *state.pool.acquire().await?, code).await?;
+    if invite.is_used {
+        Err(ErrorCode::InviteUsed.into())
+    } else if !invite.is_open {
+        Err(ErrorCode::InviteExpired.into())
+    } else {
+        Ok(invite.inviter_name)
+    }
+}
+
+pub fn normalize_invite_code(code: &str) -> String {
     let code: String = code.chars().filter(char::is_ascii_alphanumeric).collect();
+    code.to_uppercase()
+}
+
+async fn load_invite(connection: &mut PgConnection, code: &str) -> ApiResult<StoredInvite> {
     let query = sqlx::query_as!(
         StoredInvite,
         r#"SELECT couples.id AS couple_id, inviter_id, display_name AS inviter_name,
@@ -216,7 +237,7 @@ async fn load_invite(connection: &mut PgConnection, code: &str) -> ApiResult<Sto
                   status = 'pending' AND invite_expires_at > now() AS "is_open!"
            FROM couples JOIN users ON users.id = inviter_id
            WHERE invite_code = $1"#,
-        code.to_uppercase(),
+        normalize_invite_code(code),
     );
     Ok(query
         .fetch_optional(connection)

@@ -6,6 +6,7 @@ mod messages;
 mod partner;
 mod purchases;
 
+pub use invites::{find_inviter_name, normalize_invite_code};
 pub use link::dissolve_couple;
 pub use messages::{
     Message, MessagePage, MessageRange, NewMessage, get_latest_sent_at, load_messages,
