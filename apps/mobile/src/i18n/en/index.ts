@@ -6,6 +6,7 @@ import { forms } from "./forms";
 import { more } from "./more";
 import { shell } from "./shell";
 import { sync } from "./sync";
+import { vault } from "./vault";
 
 export const en = {
   common,
@@ -16,4 +17,5 @@ export const en = {
   more,
   shell,
   sync,
+  vault,
 } as const;
