@@ -15,7 +15,7 @@ export type ServerProcess = {
   stop(signal?: NodeJS.Signals): Promise<void>;
 };
 
-export function getBinaryPath(binary: ServerBinary): string {
+function getBinaryPath(binary: ServerBinary): string {
   return path.resolve("apps/server", process.env.CARGO_TARGET_DIR ?? "target", "debug", binary);
 }
 
