@@ -10,6 +10,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 import type { FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getErrorMessage } from "../i18n/getErrorMessage";
 import { useDefaultCurrency } from "../lib/useDefaultCurrency";
 import { useServices } from "../services/ServicesContext";
 import { findUsedCurrency, pickFields } from "./formValues";
@@ -71,8 +72,8 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
       const changes = pickFields(values, Object.keys(dirtyFields));
       try {
         await onSubmit(values, changes);
-      } catch {
-        form.setError("root", { message: t("forms.saveFailed") });
+      } catch (error) {
+        form.setError("root", { message: getErrorMessage(error) });
         return;
       }
       const usedCurrency = findUsedCurrency(changes);

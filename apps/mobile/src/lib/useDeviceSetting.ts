@@ -12,6 +12,7 @@ const deviceSettingsSchema = z
     currency: z.string().length(3),
     selectedWishlistId: z.string(),
     hasSeenGuestViewNote: z.boolean(),
+    pendingShare: z.object({ text: z.string(), title: z.string().nullable() }),
   })
   .partial();
 

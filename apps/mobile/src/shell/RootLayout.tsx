@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
+import { useShareCapture } from "../features/link-import/incomingShares";
 import { useServices } from "../services/ServicesContext";
 import { SessionContext } from "../session/SessionContext";
 import { SessionManager } from "../session/SessionManager";
@@ -16,6 +17,7 @@ export function RootLayout(): ReactElement {
   const status = useStore(sessions.store, (state) => state.status);
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isReady = status !== "loading" && (areFontsLoaded || fontError !== null);
+  useShareCapture();
 
   useEffect(() => {
     void sessions.restoreSession();

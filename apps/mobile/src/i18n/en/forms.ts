@@ -1,7 +1,6 @@
 export const forms = {
   saveAndAddAnother: "Save and add another",
   added: "Added. Ready for the next one.",
-  saveFailed: "That didn't save. Your text is still here, so try again.",
   currency: {
     title: "Currency",
     button: "Currency, {{currency}}",

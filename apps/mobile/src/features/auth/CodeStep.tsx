@@ -1,0 +1,93 @@
+import { ApiError } from "@keepdear/api";
+import { Button, CodeField, IconTile, useShowToast } from "@keepdear/design-system";
+import { useMutation } from "@tanstack/react-query";
+import Mail from "lucide-react-native/icons/mail";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "../../i18n/getErrorMessage";
+import { useSessionManager } from "../../session/SessionContext";
+import { StepPage } from "./StepPage";
+import { useCooldown } from "./useCooldown";
+
+const CODE_LENGTH = 6;
+const RESEND_COOLDOWN_SECONDS = 30;
+
+type CodeStepProps = { email: string; onBack(): void };
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const sessions = useSessionManager();
+  const showToast = useShowToast();
+  const cooldown = useCooldown(RESEND_COOLDOWN_SECONDS);
+  const [code, setCode] = useState("");
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const signIn = useMutation({
+    async mutationFn(enteredCode: string) {
+      const body = { email, code: enteredCode };
+      await sessions.startSession(
+        await sessions.publicApi.request("post", "/v1/auth/sessions", { body }),
+      );
+    },
+    onError(error) {
+      // After any other failure the same code may still work.
+      if (error instanceof ApiError && error.code === "invalid_code") setCode("");
+      setErrorMessage(getErrorMessage(error));
+    },
+  });
+
+  const resend = useMutation({
+    mutationFn: () => sessions.publicApi.request("post", "/v1/auth/codes", { body: { email } }),
+    onSuccess() {
+      changeCode("");
+      cooldown.restart();
+      showToast({ message: t("auth.code.resent") });
+    },
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
+  });
+
+  function changeCode(newCode: string): void {
+    setCode(newCode);
+    setErrorMessage(undefined);
+  }
+
+  function submitCode(enteredCode: string): void {
+    if (enteredCode.length < CODE_LENGTH) setErrorMessage(t("auth.code.incomplete"));
+    else if (!signIn.isPending) signIn.mutate(enteredCode);
+  }
+
+  const isCoolingDown = cooldown.remainingSeconds > 0;
+  return (
+    <StepPage
+      mark={<IconTile icon={Mail} size={64} />}
+      title={t("auth.code.title")}
+      message={t("auth.code.message", { email })}
+      onBack={onBack}
+      submitButton={{
+        label: t("auth.code.submit"),
+        isLoading: signIn.isPending,
+        onPress: () => submitCode(code),
+      }}
+    >
+      <CodeField
+        autoFocus
+        label={t("auth.code.label")}
+        value={code}
+        error={errorMessage}
+        onChangeText={changeCode}
+        onComplete={submitCode}
+      />
+      <Button
+        variant="text"
+        label={
+          isCoolingDown
+            ? t("auth.code.resendIn", { count: cooldown.remainingSeconds })
+            : t("auth.code.resend")
+        }
+        isDisabled={isCoolingDown}
+        isLoading={resend.isPending}
+        onPress={() => resend.mutate()}
+      />
+    </StepPage>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  Avatar,
+  Countdown,
+  createThemedStyles,
+  HeroCard,
+  IconTile,
+  Inline,
+  Rating,
+  radii,
+  Stack,
+  spacing,
+  Text,
+  useIsLargeText,
+} from "@keepdear/design-system";
+import Coffee from "lucide-react-native/icons/coffee";
+import Flower from "lucide-react-native/icons/flower-2";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+/** A date, a like and a wish, drawn with the app's own parts. Large text needs the room instead. */
+export function WelcomeIllustration(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useIsLargeText()) return null;
+  return (
+    <View aria-hidden style={styles.canvas}>
+      <View style={styles.date}>
+        <HeroCard>
+          <Inline justify="space-between">
+            <Countdown value={12} unit={t("auth.illustration.dayUnit")} size="medium" />
+            <Avatar name={t("auth.illustration.dateTitle")} hue="violet" />
+          </Inline>
+          <Text variant="headline">{t("auth.illustration.dateTitle")}</Text>
+        </HeroCard>
+      </View>
+      <Inline gap="sm" style={[styles.card, styles.like]}>
+        <IconTile icon={Flower} hue="green" size={28} />
+        <Text variant="label">{t("auth.illustration.like")}</Text>
+      </Inline>
+      <Inline gap="md" style={[styles.card, styles.wish]}>
+        <IconTile icon={Coffee} hue="amber" />
+        <Stack gap="xs">
+          <Text variant="label">{t("auth.illustration.wishTitle")}</Text>
+          <Rating kind="hearts" value={3} label={t("auth.illustration.wishPriority")} />
+        </Stack>
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  canvas: { alignSelf: "center", width: 288, height: 204 },
+  date: {
+    position: "absolute",
+    top: 38,
+    left: 4,
+    width: 224,
+    transform: [{ rotate: "-4deg" }],
+  },
+  card: {
+    position: "absolute",
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+    boxShadow: `0 10px 24px -12px ${colors.shadow}`,
+  },
+  like: { top: 0, right: 0, transform: [{ rotate: "5deg" }] },
+  wish: { bottom: 0, right: 0, transform: [{ rotate: "3deg" }] },
+}));

@@ -1,0 +1,103 @@
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { SetValueConfig } from "react-hook-form";
+import { createMoneyInput, type MoneyInput } from "../../forms";
+import { type LinkInText, normalizeUrl } from "../../lib/links";
+import type { Product } from "./fetchProduct";
+import { getProductPatch, limitTitle } from "./productFields";
+import { useProductQueryOptions } from "./useProductQueryOptions";
+import { type LinkedResource, useRowCompletion } from "./useRowCompletion";
+
+type LinkValues = { title: string; url: string; price: MoneyInput };
+
+/** The part of a `SchemaForm` with `title`, `url` and `price` fields that the import uses. */
+type LinkForm = {
+  initialValues: LinkValues;
+  formState: { isSubmitted: boolean };
+  getValues(): LinkValues;
+  setValues(values: Partial<LinkValues>, options: SetValueConfig): void;
+};
+
+export type LinkImport = {
+  /** The link being read, for `LinkImportStatus`. */
+  lookup: { url: string; query: UseQueryResult<Product> } | null;
+  titleFieldProps: { onPasteLink(link: LinkInText): void };
+  urlFieldProps: { onPasteLink(link: LinkInText): void; onBlur(): void };
+  /** Call after saving. It adds the photo, and a late title and price, to the saved row. */
+  completeRow(resource: LinkedResource, id: string, values: { title: string }): void;
+};
+
+/** Fills a form from its link, without changing anything that the user typed. */
+export function useLinkImport(form: LinkForm, initialLink?: LinkInText | null): LinkImport {
+  const getQueryOptions = useProductQueryOptions();
+  const completeSavedRow = useRowCompletion();
+  const [lookupUrl, setLookupUrl] = useState<string | null>(null);
+  const query = useQuery({ ...getQueryOptions(lookupUrl ?? ""), enabled: lookupUrl !== null });
+  /** What the import last wrote. A field that still holds it was not typed by the user. */
+  const filled = useRef({ title: "", priceText: "", productUrl: "" });
+  const { isSubmitted } = form.formState;
+
+  const isTitleReplaceable = (): boolean =>
+    ["", filled.current.title].includes(form.getValues().title.trim());
+
+  function getNewUrl(): string | null {
+    const url = normalizeUrl(form.getValues().url);
+    return url === form.initialValues.url ? null : url;
+  }
+
+  function setValues(values: Partial<LinkValues>): void {
+    form.setValues(values, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  function fillTitle(title: string): void {
+    filled.current.title = title;
+    setValues({ title });
+  }
+
+  function importLink({ url, remainingText }: LinkInText): void {
+    if (isTitleReplaceable()) fillTitle(limitTitle(remainingText));
+    setValues({ url });
+    setLookupUrl(url);
+  }
+
+  function importLinkFromTitle(link: LinkInText): void {
+    if (!isTitleReplaceable() && link.remainingText) setValues({ title: link.remainingText });
+    importLink(link);
+  }
+
+  const fillForm = useEffectEvent((product: Product, url: string) => {
+    if (getNewUrl() !== url) return;
+    const { text, locale } = form.getValues().price;
+    const hasPrice = !["", filled.current.priceText].includes(text.trim());
+    const patch = getProductPatch(product, { isTitleReplaceable: isTitleReplaceable(), hasPrice });
+    if (patch.title) fillTitle(patch.title);
+    if (patch.price !== undefined && patch.currency) {
+      const price = createMoneyInput(patch.price, patch.currency, locale);
+      filled.current.priceText = price.text;
+      setValues({ price });
+    }
+    filled.current.productUrl = url;
+  });
+  useEffect(() => {
+    if (query.data && lookupUrl) fillForm(query.data, lookupUrl);
+  }, [query.data, lookupUrl]);
+
+  const importInitialLink = useEffectEvent(importLink);
+  useEffect(() => {
+    if (initialLink) importInitialLink(initialLink);
+  }, [initialLink]);
+
+  return {
+    lookup: lookupUrl === null ? null : { url: lookupUrl, query },
+    titleFieldProps: { onPasteLink: importLinkFromTitle },
+    urlFieldProps: { onPasteLink: importLink, onBlur: () => setLookupUrl(getNewUrl()) },
+    completeRow(resource, id, { title }) {
+      const url = getNewUrl();
+      const fallbackTitle = isTitleReplaceable() ? title : null;
+      const shouldFillPrice = filled.current.productUrl !== url;
+      if (url) void completeSavedRow({ resource, id, url, fallbackTitle, shouldFillPrice });
+      filled.current = { title: "", priceText: "", productUrl: "" };
+      setLookupUrl(null);
+    },
+  };
+}

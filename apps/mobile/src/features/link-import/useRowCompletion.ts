@@ -1,0 +1,68 @@
+import { useQueryClient } from "@tanstack/react-query";
+import type { NetworkService } from "../../services/network";
+import { useServices } from "../../services/ServicesContext";
+import { useAccount } from "../../session/SessionContext";
+import type { Product } from "./fetchProduct";
+import { getProductPatch } from "./productFields";
+import { useProductQueryOptions } from "./useProductQueryOptions";
+
+export type LinkedResource = "wish-items" | "gift-ideas" | "preferences";
+
+type RowCompletion = {
+  resource: LinkedResource;
+  id: string;
+  url: string;
+  /** The row's title if the user did not type it. Any other title is kept. */
+  fallbackTitle: string | null;
+  /** False when the user has seen the product's price, and may have removed it. */
+  shouldFillPrice: boolean;
+};
+
+function waitUntilOnline(network: NetworkService): Promise<void> {
+  return new Promise((resolve) => {
+    if (network.isOnline()) return resolve();
+    const unsubscribe = network.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/**
+ * Returns a function that fills in a saved row from its link, whatever screen is open by then. It
+ * resolves with whether the page was read. The row's link is never changed.
+ */
+export function useRowCompletion(): (completion: RowCompletion) => Promise<boolean> {
+  const services = useServices();
+  const { replica, writer } = useAccount();
+  const queryClient = useQueryClient();
+  const getQueryOptions = useProductQueryOptions();
+
+  function fillRow(product: Product, completion: RowCompletion): void {
+    const { resource, id, url, fallbackTitle, shouldFillPrice } = completion;
+    if (resource === "preferences") {
+      const row = replica.getTables().preferences.get(id);
+      if (row?.value !== url) return;
+      const isTitleReplaceable = row.label === fallbackTitle;
+      const { title } = getProductPatch(product, { isTitleReplaceable, hasPrice: true });
+      writer.updateRow(resource, id, { label: title });
+      return;
+    }
+    const row = replica.getTables()[resource].get(id);
+    if (row?.url !== url) return;
+    const isTitleReplaceable = row.title === fallbackTitle;
+    const hasPrice = row.price !== null || !shouldFillPrice;
+    writer.updateRow(resource, id, getProductPatch(product, { isTitleReplaceable, hasPrice }));
+  }
+
+  return async (completion) => {
+    await waitUntilOnline(services.network);
+    try {
+      const product = await queryClient.fetchQuery(getQueryOptions(completion.url));
+      fillRow(product, completion);
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}

@@ -1,0 +1,100 @@
+import {
+  Button,
+  EmptyView,
+  Icon,
+  Inline,
+  ListPage,
+  PageHeading,
+  Row,
+  Stack,
+  Text,
+} from "@keepdear/design-system";
+import { useLocalSearchParams } from "expo-router";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Gift from "lucide-react-native/icons/gift";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BackBar } from "../../components/BackBar";
+import { MissingRowScreen } from "../../components/MissingRowScreen";
+import { getDisplayHost } from "../../lib/links";
+import { joinDetails } from "../../lib/text";
+import { useFormatters } from "../../lib/useFormatters";
+import { useServices } from "../../services/ServicesContext";
+import { useUser } from "../../session/hooks";
+import { useRow, useRowsBy } from "../../sync/hooks";
+import { canBeSplit, listOpenWishes, type Wish } from "./wishes";
+import { WishPriority, WishTile } from "./wishParts";
+
+/** The list as guests get it. It reads only the replica, which holds no reservation. */
+export function PreviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { displayName } = useUser();
+  const wishlist = useRow("wishlists", id);
+  const wishes = listOpenWishes(useRowsBy("wish-items", "wishlistId", id));
+  if (!wishlist) return <MissingRowScreen />;
+
+  return (
+    <ListPage
+      hasGradient
+      bar={<BackBar title={t("wishlist.preview.barTitle")} />}
+      header={
+        <PageHeading
+          overline={
+            <Text variant="label">{t("wishlist.preview.owner", { name: displayName })}</Text>
+          }
+          title={wishlist.title}
+          subtitleAccessory={
+            <Inline gap="sm" isFlexible>
+              <Icon icon={EyeOff} size={16} tone="secondary" />
+              <Stack isFlexible>
+                <Text variant="caption" tone="secondary">
+                  {t("wishlist.preview.note")}
+                </Text>
+              </Stack>
+            </Inline>
+          }
+        />
+      }
+      items={wishes}
+      getKey={(wish) => wish.id}
+      renderItem={(wish) => <PreviewRow wish={wish} />}
+      empty={
+        <EmptyView
+          icons={[Gift]}
+          title={t("wishlist.preview.emptyTitle")}
+          message={t("wishlist.preview.emptyMessage")}
+        />
+      }
+    />
+  );
+}
+
+function PreviewRow({ wish }: { wish: Wish }): ReactElement {
+  const { t } = useTranslation();
+  const { browser } = useServices();
+  const { formatPrice } = useFormatters();
+  const { url, note } = wish;
+  return (
+    <Row
+      title={wish.title}
+      subtitle={joinDetails(formatPrice(wish), canBeSplit(wish) && t("wishlist.canBeSplit"), note)}
+      maxLineCount={0}
+      leading={<WishTile wish={wish} size={80} />}
+    >
+      <Stack gap="xs" align="flex-start">
+        <WishPriority wish={wish} />
+        {url !== null && (
+          <Button
+            variant="tinted"
+            icon={ExternalLink}
+            label={getDisplayHost(url)}
+            accessibilityLabel={t("wishlist.wish.openShop", { host: getDisplayHost(url) })}
+            onPress={() => browser.openLink(url)}
+          />
+        )}
+      </Stack>
+    </Row>
+  );
+}

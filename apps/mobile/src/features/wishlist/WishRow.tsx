@@ -1,0 +1,24 @@
+import { Row } from "@keepdear/design-system";
+import type { ReactElement, ReactNode } from "react";
+import type { Wish } from "./wishes";
+import { useWishSummary, WishPriority, WishTile } from "./wishParts";
+
+type WishRowProps = {
+  wish: Wish;
+  /** Replaces the priority. */
+  control?: ReactNode;
+  onPress(): void;
+};
+
+export function WishRow({ wish, control, onPress }: WishRowProps): ReactElement {
+  return (
+    <Row
+      title={wish.title}
+      subtitle={useWishSummary(wish)}
+      leading={<WishTile wish={wish} size={60} />}
+      trailing={!control && <WishPriority wish={wish} />}
+      trailingControl={control}
+      onPress={onPress}
+    />
+  );
+}

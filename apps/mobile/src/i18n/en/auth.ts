@@ -1,0 +1,37 @@
+export const auth = {
+  welcome: {
+    appName: "Keepdear",
+    title: "Keep the people\nyou love close",
+    message: "Their big days, the things they like and your own wishes, in one private place.",
+    expired: "You've been signed out. Sign in again and everything will be as you left it.",
+    accountDeleted: "Your account and everything in it has been deleted.",
+    emailLabel: "Email",
+    emailPlaceholder: "you@example.com",
+    emailHint: "We'll send you a code. No password needed.",
+    or: "or",
+    submit: "Continue",
+  },
+  illustration: {
+    dayUnit: "days",
+    dateTitle: "Gran turns 80",
+    wishTitle: "Pour-over kettle",
+    wishPriority: "Most wished",
+    like: "Loves sweet peas",
+  },
+  code: {
+    title: "Check your email",
+    message: "We sent a 6-digit code to {{email}}. It works for 10 minutes.",
+    label: "Sign-in code",
+    incomplete: "Enter all 6 digits.",
+    submit: "Sign in",
+    resend: "Send a new code",
+    resendIn: "Send a new code in {{count}} s",
+    resent: "A new code is on its way",
+  },
+  name: {
+    title: "What should we call you?",
+    message: "Your name appears on the wishlists you share, and to your partner.",
+    label: "Your name",
+    submit: "Get started",
+  },
+} as const;
