@@ -1,4 +1,5 @@
 import { auth } from "./auth";
+import { calendar } from "./calendar";
 import { common } from "./common";
 import { designSystem } from "./designSystem";
 import { errors } from "./errors";
@@ -14,6 +15,7 @@ import { wishlist } from "./wishlist";
 export const en = {
   auth,
   common,
+  calendar,
   designSystem,
   errors,
   formats,

@@ -1,0 +1,3 @@
+export const calendar = {
+  birthdayTitle: "{{name}}'s birthday",
+} as const;
