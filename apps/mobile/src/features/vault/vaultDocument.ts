@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { type CalendarDate, countDaysBetween } from "../../lib/calendarDate";
+import { compareText } from "../../lib/text";
 
 export const DOCUMENT_TYPES = ["passport", "insurance", "contract", "other"] as const;
 export const MAX_FILE_MEBIBYTES = 25;
@@ -23,14 +24,27 @@ export const vaultDocumentSchema = z.object({
 export type VaultFile = z.infer<typeof vaultFileSchema>;
 export type VaultDocument = z.infer<typeof vaultDocumentSchema>;
 export type DocumentType = VaultDocument["type"];
-export type ExpiryStatus = "none" | "valid" | "expiring" | "expired";
 export type FileKind = "image" | "pdf" | "other";
 
-/** A document is still valid on the day of its expiry. */
-export function getExpiryStatus(expiry: CalendarDate | null, today: CalendarDate): ExpiryStatus {
-  if (expiry === null) return "none";
-  if (expiry < today) return "expired";
-  return countDaysBetween(today, expiry) <= EXPIRY_WARNING_DAYS ? "expiring" : "valid";
+/** Whether `expiry` has passed or is at most 90 days away. */
+export function needsRenewal(expiry: CalendarDate | null, today: CalendarDate): boolean {
+  return expiry !== null && countDaysBetween(today, expiry) <= EXPIRY_WARNING_DAYS;
+}
+
+/** Those that need renewal come by expiry, earliest first, and the others by title. */
+export function groupDocuments(
+  documents: readonly VaultDocument[],
+  today: CalendarDate,
+): { dueDocuments: VaultDocument[]; otherDocuments: VaultDocument[] } {
+  const sortedDocuments = [...documents].sort((first, second) =>
+    compareText(first.title, second.title),
+  );
+  return {
+    dueDocuments: sortedDocuments
+      .filter(({ expiry }) => needsRenewal(expiry, today))
+      .sort((first, second) => compareText(first.expiry ?? "", second.expiry ?? "")),
+    otherDocuments: sortedDocuments.filter(({ expiry }) => !needsRenewal(expiry, today)),
+  };
 }
 
 export function getFileKind({ mimeType }: VaultFile): FileKind {

@@ -20,7 +20,8 @@ beforeEach(async () => {
 
 async function importFile(documentId: string, bytes: Uint8Array = CONTENT) {
   const content = { name: "Photo page.pdf", mimeType: "application/pdf", bytes };
-  return vault.importFile(documentId, await writeDocument(services.files, content));
+  const source = await writeDocument(services.files, content);
+  return vault.importFile(documentId, source).finally(() => services.files.remove(source.uri));
 }
 
 async function addDocument(title = "My passport") {
@@ -197,7 +198,7 @@ describe("cleanup", () => {
     expect(file?.byteCount).toBe(MAX_FILE_BYTE_COUNT);
   });
 
-  test("a larger file is refused and the picker's copy is removed", async () => {
+  test("a larger file is refused and not stored", async () => {
     expect(await importFile(randomUUID(), new Uint8Array(MAX_FILE_BYTE_COUNT + 1))).toBeNull();
     expect(await services.files.listAllUris()).toEqual([]);
   });

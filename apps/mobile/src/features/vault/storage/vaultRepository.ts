@@ -18,8 +18,8 @@ export type VaultContents = {
 export type VaultRepository = {
   listContents(): Promise<VaultContents>;
   /**
-   * Encrypts `source` and always removes the picker's copy. The file joins the document with the
-   * next `saveDocument` that lists it. Resolves with null if it exceeds the size limit.
+   * Encrypts a copy of `source`, which joins the document with the next `saveDocument` that lists
+   * it. Resolves with null if it exceeds the size limit.
    */
   importFile(documentId: string, source: PickedDocument): Promise<VaultFile | null>;
   /** Rejects if the file is missing or fails authentication. */
@@ -62,15 +62,11 @@ export async function openVault(services: Services, userId: string): Promise<Vau
   }
 
   async function importFile(documentId: string, source: PickedDocument): Promise<VaultFile | null> {
-    try {
-      const byteCount = await files.getByteCount(source.uri);
-      if (byteCount > MAX_FILE_BYTE_COUNT) return null;
-      const id = random.createUuid();
-      await directory.write(`${documentId}/${id}`, await files.readBytes(source.uri));
-      return { id, name: source.name, mimeType: source.mimeType, byteCount };
-    } finally {
-      await files.remove(source.uri);
-    }
+    const byteCount = await files.getByteCount(source.uri);
+    if (byteCount > MAX_FILE_BYTE_COUNT) return null;
+    const id = random.createUuid();
+    await directory.write(`${documentId}/${id}`, await files.readBytes(source.uri));
+    return { id, name: source.name, mimeType: source.mimeType, byteCount };
   }
 
   async function discardUnsavedFiles(documentId: string): Promise<void> {

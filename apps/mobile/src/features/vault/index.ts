@@ -1,1 +1,0 @@
-export { deleteVault } from "./storage/vaultRepository";
