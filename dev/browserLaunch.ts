@@ -33,6 +33,7 @@ async function launchInMemory({ scenario, now }: LaunchOptions): Promise<Service
     config: { apiUrl: "https://keepdear.example", linkBaseUrl: "https://keepdear.example" },
     storage: createFakeStorage(),
     secureStorage: createFakeStorage(),
+    fileBackend: new Map(),
     now,
   });
   globalThis.keepdearControls = { services, server };

@@ -1,7 +1,11 @@
 import { seedSampleAccount } from "../sample/seedSampleAccount";
+import { seedVault } from "../sample/seedVault";
 import type { Seed } from "../seedContext";
 
 export const scenarios: Record<string, Seed> = {
   empty: () => {},
-  sample: seedSampleAccount,
+  async sample(context) {
+    await seedSampleAccount(context);
+    await seedVault(context);
+  },
 };

@@ -1,9 +1,11 @@
 import { usePendingShare } from "../features/link-import/incomingShares";
+import { useVaultDeletion } from "../features/vault/useVaultDeletion";
 import { useRefusalToasts } from "./useRefusalToasts";
 
 /** Runs each feature's background work for as long as a user is signed in. */
 export function AccountTasks(): null {
   useRefusalToasts();
   usePendingShare();
+  useVaultDeletion();
   return null;
 }
