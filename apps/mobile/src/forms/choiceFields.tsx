@@ -19,10 +19,20 @@ type ChoiceFieldProps<Values extends FieldValues, Value> = FieldBinding<Values, 
 export function FormSelectField<Values extends FieldValues, Value extends string | number | null>({
   control,
   name,
+  onSelect,
   ...selectProps
-}: ChoiceFieldProps<Values, Value> & { placeholder?: string }): ReactElement {
+}: ChoiceFieldProps<Values, Value> & {
+  placeholder?: string;
+  onSelect?(value: Value): void;
+}): ReactElement {
   const { value, error, onChange } = useField<Values, Value>({ control, name });
-  return <SelectField {...selectProps} value={value} error={error} onChange={onChange} />;
+
+  function selectValue(selectedValue: Value): void {
+    onChange(selectedValue);
+    onSelect?.(selectedValue);
+  }
+
+  return <SelectField {...selectProps} value={value} error={error} onChange={selectValue} />;
 }
 
 export function FormSegmentedField<Values extends FieldValues, Value extends string | number>({

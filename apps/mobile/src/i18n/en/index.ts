@@ -5,25 +5,31 @@ import { designSystem } from "./designSystem";
 import { errors } from "./errors";
 import { formats } from "./formats";
 import { forms } from "./forms";
+import { gifts } from "./gifts";
 import { linkImport } from "./linkImport";
 import { more } from "./more";
+import { sharing } from "./sharing";
 import { shell } from "./shell";
 import { sync } from "./sync";
+import { tasks } from "./tasks";
 import { vault } from "./vault";
 import { wishlist } from "./wishlist";
 
 export const en = {
   auth,
-  common,
   calendar,
+  common,
   designSystem,
   errors,
   formats,
   forms,
+  gifts,
   linkImport,
   more,
+  sharing,
   shell,
   sync,
+  tasks,
   vault,
   wishlist,
 } as const;

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { FieldBinding } from "../../forms";
+import { useRow } from "../../sync/hooks";
+import { FormVisibilityField, type Visibility, VisibilityNote } from "../sharing";
+
+type GiftVisibilityFieldProps<Values extends FieldValues> = FieldBinding<Values, Visibility> & {
+  row: { ownerId: string } | undefined;
+  personId: string | null;
+};
+
+/** An idea or promise under a private person cannot be shared. */
+export function GiftVisibilityField<Values extends FieldValues>({
+  personId,
+  ...field
+}: GiftVisibilityFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const person = useRow("people", personId);
+  if (person?.visibility !== "private") return <FormVisibilityField {...field} />;
+  const message = t("sharing.privatePerson", { name: person.name });
+  return <VisibilityNote visibility="private" message={message} />;
+}
+
+/** The visibility that a gift for `personId` must have, as fields to save over the form's. */
+export function useForcedVisibility(personId: string | null): { visibility?: "private" } {
+  return useRow("people", personId)?.visibility === "private" ? { visibility: "private" } : {};
+}

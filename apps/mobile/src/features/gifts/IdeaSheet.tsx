@@ -1,0 +1,125 @@
+import type { Row } from "@keepdear/api";
+import { Button, useSheet } from "@keepdear/design-system";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useUndoableWrite } from "../../components/useUndoableWrite";
+import {
+  FormMoneyField,
+  FormSheet,
+  FormTextField,
+  FormUrlField,
+  noteSchema,
+  optionalMoneySchema,
+  optionalUrlSchema,
+  titleSchema,
+  useMoneyInput,
+  useSchemaForm,
+} from "../../forms";
+import { getDisplayHost } from "../../lib/links";
+import { useServices } from "../../services/ServicesContext";
+import { useWriter } from "../../sync/hooks";
+import { PersonField } from "../people/PersonField";
+import { useIsOwnRow, visibilitySchema } from "../sharing";
+import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
+
+const schema = z.object({
+  title: titleSchema,
+  personId: z.string().nullable(),
+  price: optionalMoneySchema,
+  url: optionalUrlSchema,
+  note: noteSchema,
+  visibility: visibilitySchema,
+});
+
+type IdeaValues = z.output<typeof schema>;
+
+type IdeaSheetProps = {
+  idea?: Row<"gift-ideas">;
+  /** The person of a new idea. */
+  personId?: string | null;
+};
+
+export function useIdeaSheet(): (props?: IdeaSheetProps) => void {
+  const openSheet = useSheet();
+  return (props) => openSheet(() => <IdeaSheet {...props} />);
+}
+
+function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const writer = useWriter();
+  const writeWithUndo = useUndoableWrite();
+  const isOwnIdea = useIsOwnRow(idea);
+  const form = useSchemaForm(schema, {
+    title: idea?.title ?? "",
+    personId: idea ? idea.personId : presetPersonId,
+    price: useMoneyInput(idea?.price, idea?.currency),
+    url: idea?.url ?? "",
+    note: idea?.note ?? "",
+    visibility: idea?.visibility ?? "private",
+  });
+  const { control } = form;
+  const personId = useWatch({ control, name: "personId" });
+  const forcedVisibility = useForcedVisibility(personId);
+
+  function saveIdea(values: IdeaValues, changes: Partial<IdeaValues>): void {
+    const { price, ...fields } = idea ? changes : values;
+    const patch = {
+      ...fields,
+      price: price?.amount,
+      currency: price?.currency,
+      ...forcedVisibility,
+    };
+    if (idea) writer.updateRow("gift-ideas", idea.id, patch);
+    else writer.createRow("gift-ideas", { ...patch, title: values.title });
+  }
+
+  function deleteIdea({ id, title }: Row<"gift-ideas">): void {
+    writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("gift-ideas", id));
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(idea ? "gifts.ideas.edit" : "gifts.ideas.new")}
+      isEditing={idea !== undefined}
+      addAnother={{ focusField: "title", keptFields: ["personId", "visibility"] }}
+      onSubmit={saveIdea}
+      onDelete={idea && isOwnIdea ? () => deleteIdea(idea) : undefined}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t("gifts.ideas.titleField")}
+        autoFocus={!idea}
+        submitsOnReturn
+      />
+      <PersonField
+        control={control}
+        name="personId"
+        label={t("gifts.person")}
+        noPersonLabel={t("gifts.noPerson")}
+      />
+      <FormMoneyField control={control} name="price" label={t("gifts.price")} />
+      <FormUrlField control={control} name="url" label={t("gifts.ideas.link")} />
+      {idea?.url && <OpenLinkButton url={idea.url} />}
+      <FormTextField control={control} name="note" label={t("gifts.ideas.note")} multiline />
+      <GiftVisibilityField control={control} name="visibility" row={idea} personId={personId} />
+    </FormSheet>
+  );
+}
+
+function OpenLinkButton({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  const { browser } = useServices();
+  return (
+    <Button
+      variant="tinted"
+      icon={ExternalLink}
+      label={t("gifts.ideas.openLink", { host: getDisplayHost(url) })}
+      onPress={() => browser.openLink(url)}
+    />
+  );
+}

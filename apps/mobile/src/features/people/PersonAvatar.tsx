@@ -1,0 +1,9 @@
+import type { Row } from "@keepdear/api";
+import { Avatar, getHueForId } from "@keepdear/design-system";
+import type { ReactElement } from "react";
+
+type PersonAvatarProps = { person: Row<"people">; size?: number };
+
+export function PersonAvatar({ person, size }: PersonAvatarProps): ReactElement {
+  return <Avatar name={person.name} hue={getHueForId(person.id)} size={size} />;
+}

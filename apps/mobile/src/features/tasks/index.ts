@@ -1,0 +1,2 @@
+export { TaskRow } from "./TaskRow";
+export { useTaskSheet } from "./TaskSheet";

@@ -1,0 +1,15 @@
+export const tasks = {
+  newTask: "New task",
+  newPlan: "New plan",
+  editTask: "Edit task",
+  editPlan: "Edit plan",
+  title: "What needs doing?",
+  dueDate: "Due",
+  stage: "Stage",
+  noStage: "No stage",
+  assignee: "Who does it",
+  noAssignee: "Either",
+  me: "Me",
+  you: "you",
+  assignedTo: "Assigned to {{name}}",
+} as const;
