@@ -8,6 +8,8 @@ import { forms } from "./forms";
 import { gifts } from "./gifts";
 import { linkImport } from "./linkImport";
 import { more } from "./more";
+import { people } from "./people";
+import { preferences } from "./preferences";
 import { sharing } from "./sharing";
 import { shell } from "./shell";
 import { sync } from "./sync";
@@ -26,6 +28,8 @@ export const en = {
   gifts,
   linkImport,
   more,
+  people,
+  preferences,
   sharing,
   shell,
   sync,

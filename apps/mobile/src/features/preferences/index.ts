@@ -1,0 +1,1 @@
+export { PreferenceGroups, ReadOnlyPreferenceGroups } from "./PreferenceGroups";
