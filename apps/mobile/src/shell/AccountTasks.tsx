@@ -1,10 +1,12 @@
 import { usePendingShare } from "../features/link-import/incomingShares";
+import { useReminderScheduling } from "../features/reminders";
 import { useVaultDeletion } from "../features/vault/useVaultDeletion";
 import { useRefusalToasts } from "./useRefusalToasts";
 
 /** Runs each feature's background work for as long as a user is signed in. */
 export function AccountTasks(): null {
   useRefusalToasts();
+  useReminderScheduling();
   usePendingShare();
   useVaultDeletion();
   return null;

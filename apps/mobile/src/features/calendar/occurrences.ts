@@ -1,5 +1,11 @@
 import type { Row } from "@keepdear/api";
-import { type CalendarDate, countDaysBetween, getDateParts, setYear } from "../../lib/calendarDate";
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  getDateParts,
+  setYear,
+} from "../../lib/calendarDate";
 import { compareText } from "../../lib/text";
 
 export type DateEvent = Row<"date-events">;
@@ -65,6 +71,28 @@ export function listUpcomingOccurrences(
       return date === null ? [] : [{ event, date }];
     })
     .sort(compareOccurrences);
+}
+
+/** The occurrences of `events` from `start` to `end` inclusive, soonest first. */
+export function listOccurrencesBetween(
+  events: readonly DateEvent[],
+  start: CalendarDate,
+  end: CalendarDate,
+): Occurrence[] {
+  const occurrences: Occurrence[] = [];
+  for (const event of events) {
+    let date = getNextOccurrence(event, start);
+    while (date !== null && date <= end) {
+      occurrences.push({ event, date });
+      date = getNextOccurrence(event, addDays(date, 1));
+    }
+  }
+  return occurrences.sort(compareOccurrences);
+}
+
+/** The occurrence that stands for `event` today: the next one, or else the one that has passed. */
+export function getCurrentOccurrence(event: Recurrence, today: CalendarDate): CalendarDate {
+  return getNextOccurrence(event, today) ?? event.date;
 }
 
 /** The soonest occurrence among the events of the person `personId`. */

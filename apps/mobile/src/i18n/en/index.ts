@@ -6,10 +6,12 @@ import { errors } from "./errors";
 import { formats } from "./formats";
 import { forms } from "./forms";
 import { gifts } from "./gifts";
+import { home } from "./home";
 import { linkImport } from "./linkImport";
 import { more } from "./more";
 import { people } from "./people";
 import { preferences } from "./preferences";
+import { reminders } from "./reminders";
 import { sharing } from "./sharing";
 import { shell } from "./shell";
 import { sync } from "./sync";
@@ -20,6 +22,8 @@ import { wishlist } from "./wishlist";
 export const en = {
   auth,
   calendar,
+  home,
+  reminders,
   common,
   designSystem,
   errors,

@@ -1,0 +1,2 @@
+export { useReminderScheduling, useReminderStatus } from "./hooks";
+export { NotificationsOffBanner } from "./NotificationsOffBanner";

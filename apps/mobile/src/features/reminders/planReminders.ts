@@ -1,0 +1,120 @@
+import type { Row } from "@keepdear/api";
+import { i18n } from "../../i18n/i18n";
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  formatCalendarDate,
+  getDateInTimeZone,
+} from "../../lib/calendarDate";
+import {
+  MAX_SCHEDULED_REMINDERS,
+  type Reminder,
+  type ScheduledReminder,
+} from "../../services/push";
+import { listRows } from "../../sync/selectors";
+import type { Tables } from "../../sync/tables";
+import { listOccurrencesBetween } from "../calendar/occurrences";
+import { describeOccurrence } from "../calendar/occurrenceText";
+import { getReminderInstant } from "./reminderTime";
+
+/** Yearly dates are planned this far ahead, so they still remind if the app stays closed. */
+const HORIZON_MONTHS = 60;
+
+export const REMINDER_RESOURCES = ["date-events", "people", "promises", "tasks"] as const;
+
+export type PlanInput = {
+  tables: Pick<Tables, (typeof REMINDER_RESOURCES)[number]>;
+  userId: string;
+  now: Date;
+  timeZone: string;
+  locale: string;
+};
+
+/** `describe` is deferred, because most candidates do not fit and formatting is slow. */
+type Candidate = { rowId: string; date: CalendarDate; describe(): Omit<Reminder, "id"> };
+
+/** The earliest future reminders that the device can hold, soonest first. */
+export function planReminders(input: PlanInput): ScheduledReminder[] {
+  const { now, timeZone } = input;
+  const today = getDateInTimeZone(now, timeZone);
+  const firstDate = getReminderInstant(today, timeZone) > now ? today : addDays(today, 1);
+  const candidates = [
+    ...listEventCandidates(input, firstDate),
+    ...listPromiseCandidates(input),
+    ...listTaskCandidates(input),
+  ]
+    .filter(({ date }) => date >= firstDate)
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+
+  return candidates.slice(0, MAX_SCHEDULED_REMINDERS).map(({ rowId, date, describe }, index) => {
+    const { title, body, path } = describe();
+    const isLastToFit = index === MAX_SCHEDULED_REMINDERS - 1 && index < candidates.length - 1;
+    return {
+      id: `${rowId}/${date}`,
+      title,
+      body: isLastToFit ? i18n.t("reminders.lastScheduled", { body }) : body,
+      path,
+      at: getReminderInstant(date, timeZone),
+    };
+  });
+}
+
+function listEventCandidates({ tables, locale }: PlanInput, firstDate: CalendarDate): Candidate[] {
+  const events = listRows(tables["date-events"]);
+  const lastDate = addMonths(firstDate, HORIZON_MONTHS);
+  return listOccurrencesBetween(events, firstDate, lastDate).flatMap(({ event, date }) =>
+    [...new Set([event.reminderDays, 0])].map((leadDays) => ({
+      rowId: event.id,
+      date: addDays(date, -leadDays),
+      describe: () => ({
+        title: describeOccurrence({ event, date }, tables.people.get(event.personId ?? "")).title,
+        body:
+          leadDays === 0
+            ? i18n.t("reminders.today")
+            : i18n.t("reminders.early", {
+                count: leadDays,
+                date: formatCalendarDate(date, "weekdayDayMonth", locale),
+              }),
+        path: `/dates/${event.id}`,
+      }),
+    })),
+  );
+}
+
+function listPromiseCandidates({ tables }: PlanInput): Candidate[] {
+  return listRows(tables.promises)
+    .filter(({ done }) => !done)
+    .map(({ id, title, dueDate, personId, dateEventId }) => ({
+      rowId: id,
+      date: dueDate,
+      describe() {
+        const name = tables.people.get(personId ?? "")?.name;
+        const body = name
+          ? i18n.t("reminders.promiseToPerson", { name })
+          : i18n.t("reminders.promise");
+        return { title, body, path: dateEventId ? `/dates/${dateEventId}` : "/promises" };
+      },
+    }));
+}
+
+function listTaskCandidates({ tables, userId }: PlanInput): Candidate[] {
+  return listRows(tables.tasks).flatMap((task) => {
+    // A private task can only be the user's, and outside a couple no task has an assignee.
+    const isUsersTask = task.assigneeId
+      ? task.assigneeId === userId
+      : task.visibility === "private";
+    if (task.done || task.dueDate === null || !isUsersTask) return [];
+    const describe = () => ({
+      title: task.title,
+      body: i18n.t("reminders.task"),
+      path: getTaskPath(task),
+    });
+    return [{ rowId: task.id, date: task.dueDate, describe }];
+  });
+}
+
+function getTaskPath({ goalId, dateEventId }: Row<"tasks">): string {
+  if (goalId) return `/goals/${goalId}`;
+  return dateEventId ? `/dates/${dateEventId}` : "/";
+}
