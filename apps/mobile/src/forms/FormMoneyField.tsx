@@ -37,16 +37,11 @@ export function createMoneyInput(
 }
 
 type FormMoneyFieldProps<Values extends FieldValues> = FieldBinding<Values, MoneyInput> &
-  Omit<FieldProps, "error"> & {
-    autoFocus?: boolean;
-    /** Shows the currency without its picker, for an amount that follows another one. */
-    isCurrencyFixed?: boolean;
-  };
+  Omit<FieldProps, "error"> & { autoFocus?: boolean };
 
 export function FormMoneyField<Values extends FieldValues>({
   control,
   name,
-  isCurrencyFixed = false,
   ...inputProps
 }: FormMoneyFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -69,8 +64,8 @@ export function FormMoneyField<Values extends FieldValues>({
       inputMode="decimal"
       onChangeText={(text) => onChange({ ...value, text })}
       suffix={
-        isCurrencyFixed ? (
-          currency
+        value.isCurrencyFixed ? (
+          value.currency
         ) : (
           <Touchable
             aria-label={t("forms.currency.button", { currency })}

@@ -64,3 +64,11 @@ it.each([
 ])("explains %s", (_description, schema: z.ZodType, input, expected) => {
   expect(getErrorMessage(schema, input)).toBe(expected);
 });
+
+test("an amount in a fixed currency refuses another currency's symbol", () => {
+  const input = { text: "£5", currency: "EUR", locale: "en-GB", isCurrencyFixed: true };
+
+  const { error } = optionalMoneySchema.safeParse(input);
+
+  expect(error?.issues[0]?.message).toBe("Enter this amount in EUR.");
+});

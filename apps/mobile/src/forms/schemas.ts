@@ -78,13 +78,21 @@ export type PartialDateInput = z.input<typeof optionalPartialDateSchema>;
 
 /** Typed text to minor units. Empty text gives a null `amount` with the selected currency. */
 export const optionalMoneySchema = z
-  .object({ text: z.string(), currency: z.string(), locale: z.string() })
-  .transform(({ text, currency, locale }, context): OptionalMoney => {
+  .object({
+    text: z.string(),
+    currency: z.string(),
+    locale: z.string(),
+    /** Hides the currency picker and refuses another currency, for an amount that adds to others. */
+    isCurrencyFixed: z.boolean().optional(),
+  })
+  .transform(({ text, currency, locale, isCurrencyFixed }, context): OptionalMoney => {
     if (text.trim() === "") return { amount: null, currency };
     const { money, error } = parseMoney(text, currency, locale);
-    if (money) return money;
+    if (money && (!isCurrencyFixed || money.currency === currency)) return money;
     const example = formatAmountInput(EXAMPLE_AMOUNT, currency, locale);
-    context.addIssue(i18n.t(`forms.errors.money.${error}`, { currency, example }));
+    context.addIssue(
+      i18n.t(`forms.errors.money.${error ?? "otherCurrency"}`, { currency, example }),
+    );
     return z.NEVER;
   });
 export const moneySchema = optionalMoneySchema.transform(({ amount, currency }, context): Money => {

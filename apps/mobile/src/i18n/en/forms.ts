@@ -23,6 +23,7 @@ export const forms = {
       ambiguousAmount: "That could be read two ways. Write it like {{example}}.",
       ambiguousCurrency: "Several currencies use that symbol. Choose one from the list.",
       tooPrecise: "That has too many decimals for {{currency}}.",
+      otherCurrency: "Enter this amount in {{currency}}.",
       tooLarge: "That amount is too large.",
     },
   },
