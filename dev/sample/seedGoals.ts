@@ -1,14 +1,16 @@
-import type { NewRowFields } from "@keepdear/api";
+import type { NewRowFields, Row } from "@keepdear/api";
 import type { Seeder } from "./Seeder";
 
-export function seedGoals(seeder: Seeder): void {
-  const { id: goalId } = seeder.addRow("goals", {
+/** Returns the goal that has stages. */
+export function seedGoals(seeder: Seeder): Row<"goals"> {
+  const goal = seeder.addRow("goals", {
     title: "Lisbon in May",
     deadline: seeder.getDate(118),
     budget: 120000,
     spent: 132000,
     currency: "EUR",
   });
+  const goalId = goal.id;
   const tasksByStage: Record<string, NewRowFields<"tasks">[]> = {
     Decide: [
       { title: "Pick the dates", done: true },
@@ -41,4 +43,5 @@ export function seedGoals(seeder: Seeder): void {
   });
   seeder.addRow("tasks", { goalId: garden.id, title: "Measure the railing", done: true });
   seeder.addRow("tasks", { goalId: garden.id, title: "Sow tomatoes" });
+  return goal;
 }

@@ -6,6 +6,7 @@ import { errors } from "./errors";
 import { formats } from "./formats";
 import { forms } from "./forms";
 import { gifts } from "./gifts";
+import { goals } from "./goals";
 import { home } from "./home";
 import { linkImport } from "./linkImport";
 import { more } from "./more";
@@ -22,18 +23,19 @@ import { wishlist } from "./wishlist";
 export const en = {
   auth,
   calendar,
-  home,
-  reminders,
   common,
   designSystem,
   errors,
   formats,
   forms,
   gifts,
+  goals,
+  home,
   linkImport,
   more,
   people,
   preferences,
+  reminders,
   sharing,
   shell,
   sync,

@@ -1,0 +1,77 @@
+import type { Row } from "@keepdear/api";
+import { useActionMenu, useSheet } from "@keepdear/design-system";
+import { router } from "expo-router";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Layers from "lucide-react-native/icons/layers";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import Wallet from "lucide-react-native/icons/wallet";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BackBar, goBack } from "../../components/BackBar";
+import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useRowsBy, useWriter } from "../../sync/hooks";
+import { useIsOwnRow } from "../sharing";
+import { GoalSheet } from "./GoalSheet";
+import { SpendingSheet } from "./SpendingSheet";
+import { StageSheet } from "./StageSheet";
+
+export function GoalBar({ goal }: { goal: Row<"goals"> }): ReactElement {
+  const { t } = useTranslation();
+  const writer = useWriter();
+  const writeWithUndo = useUndoableWrite();
+  const openSheet = useSheet();
+  const openActionMenu = useActionMenu();
+  const isOwnGoal = useIsOwnRow(goal);
+  const hasStages = useRowsBy("stages", "goalId", goal.id).length > 0;
+  const { id, title } = goal;
+
+  function deleteGoal(): void {
+    goBack();
+    writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("goals", id));
+  }
+
+  function openMenu(): void {
+    openActionMenu({
+      title,
+      actions: [
+        {
+          icon: Wallet,
+          label: t("goals.spending.record"),
+          onPress: () => openSheet(() => <SpendingSheet goal={goal} />),
+        },
+        {
+          icon: Layers,
+          label: t("goals.stages.add"),
+          onPress: () => openSheet(() => <StageSheet goal={goal} />),
+        },
+        hasStages && {
+          icon: ArrowUpDown,
+          label: t("goals.stages.arrange"),
+          onPress: () => router.push(`/goals/${id}/stages`),
+        },
+        isOwnGoal && {
+          icon: Trash2,
+          label: t("goals.delete"),
+          isDestructive: true,
+          onPress: deleteGoal,
+        },
+      ],
+    });
+  }
+
+  return (
+    <BackBar
+      scrolledTitle={title}
+      actions={[
+        {
+          icon: Pencil,
+          label: t("goals.edit"),
+          onPress: () => openSheet(() => <GoalSheet goal={goal} />),
+        },
+        { icon: Ellipsis, label: t("common.more"), onPress: openMenu },
+      ]}
+    />
+  );
+}

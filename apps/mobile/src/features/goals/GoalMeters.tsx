@@ -1,0 +1,76 @@
+import type { Row } from "@keepdear/api";
+import { Inline, ProgressBar, Stack, Text, type Tone } from "@keepdear/design-system";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "../../lib/useFormatters";
+import { getOverspend, type Progress } from "./goalProgress";
+
+export function TaskMeter({
+  title,
+  progress,
+}: {
+  title: string;
+  progress: Progress;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { doneCount, taskCount, ratio, percent } = progress;
+  return (
+    <Meter
+      text={t("goals.taskCount", { doneCount, count: taskCount })}
+      value={t("goals.percent", { percent })}
+    >
+      <ProgressBar value={ratio} label={t("goals.progress", { title })} />
+    </Meter>
+  );
+}
+
+/** "€1,320 of €1,200 spent", or null for a goal with neither a budget nor spending. */
+export function useSpendingText({ budget, spent, currency }: Row<"goals">): string | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  if (currency === null || (budget === null && spent === 0)) return null;
+  const spentText = formatMoney(spent, currency);
+  if (budget === null) return t("goals.spending.withoutBudget", { spent: spentText });
+  return t("goals.spending.ofBudget", { spent: spentText, budget: formatMoney(budget, currency) });
+}
+
+export function BudgetMeter({ goal }: { goal: Row<"goals"> }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const text = useSpendingText(goal);
+  const { budget, spent, currency } = goal;
+  if (text === null) return null;
+  if (budget === null || currency === null) return <Meter text={text} />;
+
+  const isOver = getOverspend(goal) > 0;
+  const amount = formatMoney(Math.abs(budget - spent), currency);
+  return (
+    <Meter
+      text={text}
+      value={t(`goals.spending.${isOver ? "over" : "left"}`, { amount })}
+      tone={isOver ? "danger" : undefined}
+    >
+      <ProgressBar
+        value={Math.min(spent / Math.max(budget, 1), 1)}
+        label={t("goals.spending.label")}
+        tone={isOver ? "danger" : "success"}
+      />
+    </Meter>
+  );
+}
+
+type MeterProps = { text: string; value?: string; tone?: Tone; children?: ReactNode };
+
+function Meter({ text, value, tone, children }: MeterProps): ReactElement {
+  return (
+    <Stack gap="sm">
+      <Inline justify="space-between" gap="sm" isWrapping>
+        <Text variant="label">{text}</Text>
+        <Text variant="labelStrong" tone={tone}>
+          {value}
+        </Text>
+      </Inline>
+      {children}
+    </Stack>
+  );
+}
