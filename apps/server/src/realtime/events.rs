@@ -4,12 +4,14 @@ use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgPool, postgres::PgListener};
+use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
 use super::hub::Hub;
 use crate::state::AppState;
 
 const CHANNEL: &str = "keepdear_events";
+const PROBE_INTERVAL: Duration = Duration::from_secs(15);
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
 
 /// Events carry no content: a receiver reads the current state under its own access rights.
@@ -53,7 +55,7 @@ pub async fn forward_events(mut listener: PgListener, state: &AppState) {
         forward_until_disconnected(listener, &state.hub).await;
         tracing::warn!("event listener disconnected");
         listener = loop {
-            tokio::time::sleep(RECONNECT_DELAY).await;
+            sleep(RECONNECT_DELAY).await;
             match listen_for_events(&state.pool).await {
                 Ok(listener) => break listener,
                 Err(error) => tracing::warn!(%error, "event listener cannot reconnect"),
@@ -64,10 +66,20 @@ pub async fn forward_events(mut listener: PgListener, state: &AppState) {
 }
 
 async fn forward_until_disconnected(mut listener: PgListener, hub: &Hub) {
-    while let Ok(Some(notification)) = listener.try_recv().await {
-        match serde_json::from_str(notification.payload()) {
-            Ok(event) => hub.dispatch_event(event),
-            Err(error) => tracing::warn!(%error, "event cannot be parsed"),
+    loop {
+        match timeout(PROBE_INTERVAL, listener.try_recv()).await {
+            Ok(Ok(Some(notification))) => match serde_json::from_str(notification.payload()) {
+                Ok(event) => hub.dispatch_event(event),
+                Err(error) => tracing::warn!(%error, "event cannot be parsed"),
+            },
+            Ok(Ok(None) | Err(_)) => return,
+            // After a failover the connection can stay silent instead of being closed.
+            Err(_) => {
+                let probe = sqlx::query!("SELECT 1 AS result").fetch_one(&mut listener);
+                if !matches!(timeout(PROBE_INTERVAL, probe).await, Ok(Ok(_))) {
+                    return;
+                }
+            }
         }
     }
 }

@@ -8,5 +8,5 @@ mod socket;
 mod subscriber;
 
 pub use events::{Event, forward_events, listen_for_events, publish_event};
-pub use hub::Hub;
+pub use hub::{Hub, Topic};
 pub use socket::configure_routes;

@@ -5,5 +5,16 @@
 
 mod harness;
 
+mod access;
+mod auth;
+mod billing;
+mod chat;
+mod couple;
+mod process;
 mod product_extractions;
 mod resources;
+mod share_tokens;
+mod socket;
+mod sync;
+mod validation;
+mod visibility;

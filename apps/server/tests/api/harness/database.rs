@@ -13,7 +13,7 @@ static DATABASE_DROPPED: Condvar = Condvar::new();
 
 /// An empty database that is dropped with this value.
 pub struct TestDatabase {
-    pub name: String,
+    name: String,
     pub url: String,
 }
 
@@ -54,7 +54,7 @@ fn get_admin_url() -> String {
 }
 
 /// Runs on its own thread, because `Drop` cannot await on the test's runtime.
-pub fn execute_as_admin(statement: String) -> sqlx::Result<()> {
+fn execute_as_admin(statement: String) -> sqlx::Result<()> {
     let execute = async move {
         let mut connection = PgConnection::connect(&get_admin_url()).await?;
         connection.execute(AssertSqlSafe(statement)).await?;

@@ -3,6 +3,7 @@ use std::{collections::HashMap, net::TcpListener, sync::Arc, thread::JoinHandle}
 use keepdear_server::{
     app::create_app,
     config::{Config, Environment},
+    realtime::Hub,
     server::serve,
     state::{AppState, Services},
 };
@@ -30,7 +31,8 @@ pub struct TestServer {
     pub pool: PgPool,
     pub mailer: Arc<RecordingMailer>,
     pub variables: HashMap<String, String>,
-    pub shutdown: CancellationToken,
+    pub hub: Arc<Hub>,
+    shutdown: CancellationToken,
     thread: Option<JoinHandle<anyhow::Result<()>>>,
     pub storage_directory: TempDir,
     pub database: TestDatabase,
@@ -71,10 +73,12 @@ impl TestServer {
             receipt_verifier: Some(Arc::new(fake_store::FakeReceiptVerifier)),
         };
         let shutdown = CancellationToken::new();
-        let server_shutdown = shutdown.clone();
+        let hub = Arc::new(Hub::default());
+        let (server_shutdown, server_hub) = (shutdown.clone(), hub.clone());
         let run_server = || async move {
             let mut state = AppState::new(config, services)?;
             state.shutdown = server_shutdown;
+            state.hub = server_hub;
             adjust_state(&mut state);
             serve(listener, state, create_app).await
         };
@@ -87,6 +91,7 @@ impl TestServer {
                 .unwrap(),
             mailer,
             variables,
+            hub,
             shutdown,
             thread: Some(std::thread::spawn(|| {
                 actix_web::rt::System::new().block_on(run_server())
@@ -97,6 +102,13 @@ impl TestServer {
         // The listener's backlog holds this request until the migrations have run.
         server.anonymous.get("/health").await.expect_status(200);
         server
+    }
+
+    /// Starts a server and signs in as ada@example.com.
+    pub async fn start_signed_in() -> (Self, TestUser) {
+        let server = Self::start().await;
+        let user = server.sign_in("ada@example.com").await;
+        (server, user)
     }
 
     /// Signs in through the API. The first sign-in with `email` creates the account.
