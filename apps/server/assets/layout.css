@@ -101,6 +101,10 @@ footer strong {
   border-radius: 50%;
 }
 
+.person-header .tile {
+  background: var(--background);
+}
+
 .tile.small {
   --tile-size: 44px;
   font-size: 20px;

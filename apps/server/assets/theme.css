@@ -8,6 +8,8 @@
 
 :root {
   color-scheme: light dark;
+  /* Keeps a focused control clear of the offline banner. */
+  scroll-padding-bottom: 80px;
   --background: #fdf9f7;
   --surface: #f6efec;
   --surface-raised: #ede4e0;

@@ -1,3 +1,8 @@
+.header-note {
+  margin-top: 4px;
+  font-size: 1rem;
+}
+
 .wish {
   display: flex;
   flex-direction: column;
@@ -56,6 +61,11 @@
 .status.taken,
 .is-taken h3 {
   color: var(--text-secondary);
+}
+
+.status + .status {
+  color: var(--text-secondary);
+  font-weight: 400;
 }
 
 .is-taken .tile {

@@ -38,7 +38,7 @@
     {% endcall %}
     {% if is_active %}
     {% if let Some(url) = wish.shop_url %}
-    <a class="button primary" id="shop" href="{{ url }}" target="_blank" rel="noreferrer">Go to the shop{{ ui::icon("arrow-up-right") }}</a>
+    <a class="button {% if self.is_item_listed() %}primary{% else %}tonal{% endif %}" id="shop" href="{{ url }}" target="_blank" rel="noreferrer">Go to the shop{{ ui::icon("arrow-up-right") }}</a>
     {% endif %}
     {% endif %}
   </div>

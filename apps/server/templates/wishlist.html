@@ -14,7 +14,7 @@
   <header class="page-header">
     <p><bdi>{{ owner_name }}</bdi>’s wishlist</p>
     <h1><bdi>{{ title }}</bdi></h1>
-    <p class="with-icon">{{ ui::icon("eye-off") }}<span>Reserve a gift. <bdi>{{ owner_name }}</bdi> won’t see it in the app.</span></p>
+    <p class="with-icon header-note">{{ ui::icon("eye-off") }}<span>Reserve a gift. <bdi>{{ owner_name }}</bdi> won’t see it in the app.</span></p>
   </header>
   {% for section in sections %}
   <section>

@@ -85,12 +85,17 @@ impl ReservationPage<'_> {
         format_stored_amount(*amount, &self.reservation.currency, self.style)
     }
 
+    fn is_item_listed(&self) -> bool {
+        let state = self.reservation.item.state;
+        state != ReservedItemState::Archived && state != ReservedItemState::Deleted
+    }
+
     fn get_pledge_form_path(&self) -> Option<String> {
         let GuestReservation {
             item, share_token, ..
         } = self.reservation;
         let is_open = self.reservation.remaining_amount > Some(0)
-            && item.state != ReservedItemState::Archived;
+            && self.is_item_listed();
         let share_token = share_token.as_ref().filter(|_| is_open)?;
         Some(format!("/w/{share_token}/items/{}/pledge", item.id))
     }

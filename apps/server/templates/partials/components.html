@@ -4,7 +4,7 @@
 
 {% macro illustration(name) -%}
 <div class="illustration">
-  <span class="tile hue-1">{{ icon("gift") }}</span>
+  <span class="tile hue-1">{{ icon("cake") }}</span>
   <span class="tile">{{ icon(name) }}</span>
   <span class="tile hue-4">{{ icon("heart") }}</span>
 </div>
