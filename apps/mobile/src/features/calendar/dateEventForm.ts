@@ -66,7 +66,7 @@ export function createDateEventSchema({
         ({ id }) => id,
       );
       if (birthdayIds.length > 0 && !(event && birthdayIds.includes(event.id))) {
-        const name = tables.people.get(values.personId)?.name;
+        const name = tables.people.get(values.personId)?.name ?? "";
         addIssue("personId", i18n.t("calendar.form.errors.duplicateBirthday", { name }));
       }
     }

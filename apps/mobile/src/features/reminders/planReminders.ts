@@ -100,10 +100,8 @@ function listPromiseCandidates({ tables }: PlanInput): Candidate[] {
 
 function listTaskCandidates({ tables, userId }: PlanInput): Candidate[] {
   return listRows(tables.tasks).flatMap((task) => {
-    // A private task can only be the user's, and outside a couple no task has an assignee.
-    const isUsersTask = task.assigneeId
-      ? task.assigneeId === userId
-      : task.visibility === "private";
+    // Outside a couple no task has an assignee, so an unassigned one counts as its owner's.
+    const isUsersTask = (task.assigneeId ?? task.ownerId) === userId;
     if (task.done || task.dueDate === null || !isUsersTask) return [];
     const describe = () => ({
       title: task.title,

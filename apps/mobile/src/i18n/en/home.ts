@@ -15,7 +15,6 @@ export const home = {
   empty: {
     title: "Start with a day\nyou don't want to miss",
     message: "We'll count down and remind you in good time. Only you can see it.",
-    addDate: "Add your first date",
     addPerson: "Add a person",
     importContacts: "Import birthdays from contacts",
   },

@@ -1,0 +1,104 @@
+import {
+  createThemedStyles,
+  fonts,
+  radii,
+  Text,
+  Touchable,
+  useTheme,
+} from "@keepdear/design-system";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { type CalendarDate, getDateParts } from "../../lib/calendarDate";
+import { useFormatters } from "../../lib/useFormatters";
+import { useToday } from "../../lib/useToday";
+import { useReplica } from "../../sync/hooks";
+import { listRowsBy } from "../../sync/selectors";
+import { PersonAvatar } from "../people/PersonAvatar";
+import { getEventHue } from "./EventMark";
+import type { Occurrence } from "./occurrences";
+
+const CIRCLE_SIZE = 38;
+const FACE_SIZE = 32;
+const MAX_DOT_COUNT = 3;
+/** Two digits at this scale still fit in the circle. */
+const MAX_FONT_SCALE = 1.4;
+
+type DayCellProps = {
+  date: CalendarDate;
+  occurrences: readonly Occurrence[];
+  isSelected: boolean;
+  onPress(): void;
+};
+
+/** A day's number with a dot per date, or the face of a person whose date it is. */
+export function DayCell({ date, occurrences, isSelected, onPress }: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { hues } = useTheme();
+  const styles = useStyles();
+  const { formatDate } = useFormatters();
+  const isToday = date === useToday();
+  const picturedPerson = useReplica(({ tables }) =>
+    occurrences
+      .map(({ event }) => tables.people.get(event.personId ?? ""))
+      .find((person) => person && listRowsBy(tables.photos, "personId", person.id).length > 0),
+  );
+  const { day } = getDateParts(date);
+  const label = [
+    isToday && t("formats.today"),
+    formatDate(date, "weekdayDayMonth"),
+    ...occurrences.map(({ event }) => event.title),
+  ];
+
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(", ")}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+        {picturedPerson ? (
+          <PersonAvatar person={picturedPerson} size={FACE_SIZE} />
+        ) : (
+          <Text
+            tone={isSelected ? "onAccent" : "default"}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={(isToday || isSelected) && styles.strongNumber}
+          >
+            {day}
+          </Text>
+        )}
+      </View>
+      <View style={styles.marks}>
+        {picturedPerson && (
+          <Text variant="micro" maxFontSizeMultiplier={1}>
+            {day}
+          </Text>
+        )}
+        {occurrences.slice(picturedPerson ? 1 : 0, MAX_DOT_COUNT).map(({ event }) => (
+          <View
+            key={event.id}
+            style={[styles.dot, { backgroundColor: hues[getEventHue(event)].foreground }]}
+          />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: { flex: 1, alignItems: "center" },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CIRCLE_SIZE / 2,
+  },
+  today: { borderWidth: 1.5, borderColor: colors.outline },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  strongNumber: { fontFamily: fonts.semibold },
+  marks: { height: 13, flexDirection: "row", alignItems: "center", gap: 3 },
+  dot: { width: 6, height: 6, borderRadius: radii.pill },
+}));

@@ -1,0 +1,24 @@
+import { useActionMenu } from "@keepdear/design-system";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import HandHeart from "lucide-react-native/icons/hand-heart";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useTranslation } from "react-i18next";
+import { useDateEventSheet } from "../calendar/DateEventSheet";
+import { useIdeaSheet, usePromiseSheet } from "../gifts";
+import { usePersonSheet } from "../people/PersonSheet";
+import { useTaskSheet } from "../tasks";
+
+export function useAddMenu(): () => void {
+  const { t } = useTranslation();
+  const openMenu = useActionMenu();
+  const actions = [
+    { label: t("home.add.idea"), icon: Lightbulb, onPress: useIdeaSheet() },
+    { label: t("home.add.date"), icon: CalendarHeart, onPress: useDateEventSheet() },
+    { label: t("home.add.person"), icon: UserPlus, onPress: usePersonSheet() },
+    { label: t("home.add.promise"), icon: HandHeart, onPress: usePromiseSheet() },
+    { label: t("home.add.task"), icon: CircleCheck, onPress: useTaskSheet() },
+  ];
+  return () => openMenu({ title: t("common.add"), actions });
+}
