@@ -2,10 +2,11 @@ use actix_web::{HttpResponse, delete, web};
 
 use crate::{
     auth::{AuthenticatedUser, CodePurpose},
+    couple::dissolve_couple,
     error::ApiResult,
     realtime::{Event, publish_event},
     state::AppState,
-    sync::{SyncTransaction, unshare_all_rows},
+    sync::SyncTransaction,
 };
 
 /// Deletes the account with its rows, photos, sessions and links, and dissolves its couple.
@@ -16,7 +17,7 @@ pub async fn delete_account(
     user: AuthenticatedUser,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = SyncTransaction::begin(&state.pool, user.id).await?;
-    unshare_all_rows(&mut transaction).await?;
+    dissolve_couple(&mut transaction).await?;
 
     let wishlist_ids = sqlx::query_scalar!(
         "SELECT id FROM rows JOIN wishlists USING (id) WHERE owner_id = $1",

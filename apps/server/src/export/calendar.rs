@@ -1,6 +1,6 @@
 //! The user's dates in iCalendar format.
 
-use chrono::{DateTime, Datelike, Days, NaiveDate, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, Utc};
 use icalendar::{Calendar, Component, Event, EventLike};
 use serde::Deserialize;
 use uuid::Uuid;
@@ -28,8 +28,11 @@ fn build_event(entry: &CalendarEntry) -> Event {
         .uid(&entry.id.to_string())
         .timestamp(entry.updated_at)
         .summary(&entry.title.replace(char::is_control, " "))
-        .starts(entry.date)
-        .ends(entry.date + Days::new(1));
+        .starts(entry.date);
+    // The format has four-digit years. Without an end date, the event also lasts one day.
+    if let Some(end_date) = entry.date.succ_opt().filter(|date| date.year() <= 9999) {
+        event.ends(end_date);
+    }
     if entry.repeats_yearly {
         event.add_property("RRULE", get_yearly_rule(entry.date));
     }

@@ -11,6 +11,7 @@ use uuid::Uuid;
 
 use super::calendar::{CalendarEntry, format_calendar};
 use crate::{
+    couple::Message,
     error::ApiResult,
     sync::{Access, Change, ResourceKind, read_changes},
     users::{User, load_user},
@@ -41,15 +42,6 @@ struct Document {
     account: User,
     rows: BTreeMap<ResourceKind, Vec<Box<RawValue>>>,
     messages: Vec<Message>,
-}
-
-#[derive(Serialize)]
-#[serde(rename_all = "camelCase")]
-struct Message {
-    id: Uuid,
-    sender_id: Uuid,
-    body: String,
-    sent_at: Timestamp,
 }
 
 #[derive(Default)]
@@ -143,7 +135,8 @@ async fn load_messages(
 ) -> sqlx::Result<Vec<Message>> {
     sqlx::query_as!(
         Message,
-        "SELECT id, sender_id, body, sent_at FROM messages WHERE couple_id = $1 ORDER BY sent_at",
+        "SELECT id, couple_id, sender_id, body, sent_at FROM messages
+         WHERE couple_id = $1 ORDER BY sent_at",
         access.couple_id,
     )
     .fetch_all(connection)

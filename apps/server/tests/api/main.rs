@@ -6,13 +6,19 @@
 mod harness;
 
 mod access;
+mod account;
+mod apple;
 mod auth;
 mod billing;
 mod chat;
+mod cleanup;
 mod couple;
+mod photos;
 mod process;
 mod product_extractions;
+mod production;
 mod resources;
+mod security_headers;
 mod share_tokens;
 mod socket;
 mod sync;

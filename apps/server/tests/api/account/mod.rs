@@ -1,0 +1,4 @@
+mod deletion;
+mod email_change;
+mod export;
+mod sign_out;

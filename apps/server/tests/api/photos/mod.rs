@@ -1,0 +1,4 @@
+mod access;
+mod content;
+mod s3_server;
+mod storage;
