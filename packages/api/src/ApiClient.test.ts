@@ -2,13 +2,13 @@ import { AxiosError } from "axios";
 import { ApiClient } from "./ApiClient";
 import { isRefusal, NetworkError } from "./errors";
 
-function createClient(status, data) {
+function createClient(status, data, tokens) {
   const httpAdapter = jest.fn(async (config) => {
     const response = { status, statusText: "", data, headers: {}, config };
     if (status >= 400) throw new AxiosError("Request failed", undefined, config, null, response);
     return response;
   });
-  const api = new ApiClient({ baseUrl: "https://api.example", transport: { httpAdapter } });
+  const api = new ApiClient({ baseUrl: "https://api.example", transport: { httpAdapter }, tokens });
   return { api, httpAdapter };
 }
 
@@ -44,4 +44,15 @@ test("the error body of a request for bytes is decoded", async () => {
   const request = api.request("get", "/v1/account", { responseType: "arraybuffer" });
 
   await expect(request).rejects.toMatchObject({ status: 404, code: "not_found" });
+});
+
+test("a wrong email code is sent once", async () => {
+  const tokens = { getAccessToken: () => "token", refreshAccessToken: async () => {} };
+  const { api, httpAdapter } = createClient(401, { code: "invalid_code", message: "" }, tokens);
+
+  const body = { email: "ada@example.com", code: "000000" };
+  const request = api.request("put", "/v1/account/email", { body });
+
+  await expect(request).rejects.toMatchObject({ code: "invalid_code" });
+  expect(httpAdapter).toHaveBeenCalledTimes(1);
 });

@@ -59,7 +59,8 @@ export class ApiClient {
     try {
       return await this.sendOnce(withBearerToken(config, accessToken));
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 401)) throw error;
+      // A wrong email code is also a 401, and resending it would use up another attempt.
+      if (!(error instanceof ApiError && error.code === "unauthorized")) throw error;
       await this.tokens.refreshAccessToken(accessToken);
       return this.sendOnce(withBearerToken(config, this.tokens.getAccessToken()));
     }

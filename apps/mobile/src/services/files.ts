@@ -8,7 +8,7 @@ export type FileArea = "documents" | "cache" | "temporary" | "vault";
 
 export type DownloadProgress = {
   receivedByteCount: number;
-  /** Null for a response without `Content-Length`. */
+  /** `Content-Length`, or the export's slightly larger `X-Estimated-Length`. Null without either. */
   totalByteCount: number | null;
 };
 

@@ -41,7 +41,9 @@ async function writeCompleteFile(uri: string, fill: (file: File) => Promise<void
 async function download(request: FileDownload): Promise<void> {
   const response = await fetch(request.url, { headers: request.headers, signal: request.signal });
   if (!response.ok) throw new DownloadStatusError(response.status);
-  const totalByteCount = Number(response.headers.get("Content-Length")) || null;
+  const { headers } = response;
+  const totalByteCount =
+    Number(headers.get("Content-Length") ?? headers.get("X-Estimated-Length")) || null;
   let receivedByteCount = 0;
 
   await writeCompleteFile(request.destinationUri, async (file) => {
