@@ -11,13 +11,6 @@ export type SessionEndReason = "signed_out" | "expired" | "account_deleted";
 
 type SessionEndListener = (reason: SessionEndReason) => Promise<void> | void;
 
-/** Unsent writes survive every end but deletion, and are sent after the next sign-in. */
-const REMOVED_PREFIX_BY_REASON = {
-  signed_out: CACHE_PREFIX,
-  expired: undefined,
-  account_deleted: "",
-} satisfies Record<SessionEndReason, string | undefined>;
-
 type AccountOptions = {
   services: Services;
   session: Session;
@@ -114,10 +107,10 @@ export class Account {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.syncLoop.stop();
     this.realtime.disconnect();
-    if (reason) {
-      await Promise.allSettled([...this.endListeners].map(async (listener) => listener(reason)));
-    }
-    await this.storage.close(reason && REMOVED_PREFIX_BY_REASON[reason]);
+    if (!reason) return this.storage.close();
+    await Promise.allSettled([...this.endListeners].map(async (listener) => listener(reason)));
+    // Unsent writes survive every end but deletion, and are sent after the next sign-in.
+    await this.storage.close(reason === "account_deleted" ? "" : CACHE_PREFIX);
   }
 
   private resumeSync(): void {

@@ -22,6 +22,8 @@ export class SessionManager {
   /** Calls the routes that need no session. */
   readonly publicApi: ApiClient;
   private readonly services: Services;
+  /** True while a request that revokes the session is in flight, so that its reason stands. */
+  private isRevoking = false;
 
   constructor(services: Services) {
     this.services = services;
@@ -54,6 +56,14 @@ export class SessionManager {
     await this.endSession("signed_out");
   }
 
+  signOutEverywhere(): Promise<void> {
+    return this.revokeSession("/v1/auth/sessions", "signed_out");
+  }
+
+  deleteAccount(): Promise<void> {
+    return this.revokeSession("/v1/account", "account_deleted");
+  }
+
   /** Ends the session on this device only. */
   async endSession(reason: SessionEndReason): Promise<void> {
     const { account } = this.store.getState();
@@ -69,12 +79,27 @@ export class SessionManager {
     await this.store.getState().account?.close();
   }
 
+  private async revokeSession(
+    path: "/v1/auth/sessions" | "/v1/account",
+    reason: SessionEndReason,
+  ): Promise<void> {
+    this.isRevoking = true;
+    try {
+      await this.store.getState().account?.api.request("delete", path, {});
+      await this.endSession(reason);
+    } finally {
+      this.isRevoking = false;
+    }
+  }
+
   private async openAccount(session: Session): Promise<void> {
     const account = new Account({
       services: this.services,
       session,
       publicApi: this.publicApi,
-      onSessionRejected: () => this.endSession("expired"),
+      onSessionRejected: () => {
+        if (!this.isRevoking) void this.endSession("expired");
+      },
     });
     await account.open();
     this.store.setState({ account, endReason: null });

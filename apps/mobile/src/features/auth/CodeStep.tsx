@@ -5,30 +5,36 @@ import Mail from "lucide-react-native/icons/mail";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
-import { useSessionManager } from "../../session/SessionContext";
 import { StepPage } from "./StepPage";
 import { useCooldown } from "./useCooldown";
 
 const CODE_LENGTH = 6;
 const RESEND_COOLDOWN_SECONDS = 30;
 
-type CodeStepProps = { email: string; onBack(): void };
+type CodeStepProps = {
+  email: string;
+  submitLabel: string;
+  requestCode(): Promise<void>;
+  verifyCode(code: string): Promise<void>;
+  onBack(): void;
+};
 
-export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
+/** Asks for the code that was just mailed to `email`. */
+export function CodeStep({
+  email,
+  submitLabel,
+  requestCode,
+  verifyCode,
+  onBack,
+}: CodeStepProps): ReactElement {
   const { t } = useTranslation();
-  const sessions = useSessionManager();
   const showToast = useShowToast();
   const cooldown = useCooldown(RESEND_COOLDOWN_SECONDS);
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  const signIn = useMutation({
-    async mutationFn(enteredCode: string) {
-      const body = { email, code: enteredCode };
-      await sessions.startSession(
-        await sessions.publicApi.request("post", "/v1/auth/sessions", { body }),
-      );
-    },
+  const verification = useMutation({
+    mutationFn: verifyCode,
     onError(error) {
       // After any other failure the same code may still work.
       if (error instanceof ApiError && error.code === "invalid_code") setCode("");
@@ -37,7 +43,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   });
 
   const resend = useMutation({
-    mutationFn: () => sessions.publicApi.request("post", "/v1/auth/codes", { body: { email } }),
+    mutationFn: requestCode,
     onSuccess() {
       changeCode("");
       cooldown.restart();
@@ -53,7 +59,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
 
   function submitCode(enteredCode: string): void {
     if (enteredCode.length < CODE_LENGTH) setErrorMessage(t("auth.code.incomplete"));
-    else if (!signIn.isPending) signIn.mutate(enteredCode);
+    else if (!verification.isPending) verification.mutate(enteredCode);
   }
 
   const isCoolingDown = cooldown.remainingSeconds > 0;
@@ -64,8 +70,8 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
       message={t("auth.code.message", { email })}
       onBack={onBack}
       submitButton={{
-        label: t("auth.code.submit"),
-        isLoading: signIn.isPending,
+        label: submitLabel,
+        isLoading: verification.isPending,
         onPress: () => submitCode(code),
       }}
     >

@@ -1,10 +1,8 @@
+import { linkPartner } from "@keepdear/dev/sample/linkPartner";
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
+import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
-
-async function press(name, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { screen } from "@testing-library/react-native";
 
 function findRow(server, resource, title) {
   return server.listRows(resource).find((row) => row.title === title);
@@ -13,9 +11,9 @@ function findRow(server, resource, title) {
 test("acceptance check 11: an idea added offline appears at once and syncs after reconnecting", async () => {
   const { server, services } = await renderApp({ path: "/ideas" });
   services.network.setOnline(false);
-  await press("Add an idea");
-  await fireEvent.changeText(await screen.findByLabelText("Idea"), "Silk scarf");
-  await press("Save");
+  await pressControl("Add an idea");
+  await fillField("Idea", "Silk scarf");
+  await pressControl("Save");
   expect(await screen.findByText("Silk scarf")).toBeOnTheScreen();
   expect(server.listRows("gift-ideas")).toEqual([]);
 
@@ -28,7 +26,7 @@ test("acceptance check 11: an idea added offline appears at once and syncs after
 test("the idea bank filters by person", async () => {
   await renderApp({ path: "/ideas", seed: seedSampleAccount });
 
-  await press("Tomas", "radio");
+  await pressControl("Tomas", "radio");
 
   expect(await screen.findByText("Pasta machine")).toBeOnTheScreen();
   expect(screen.queryByText("Changing robe")).not.toBeOnTheScreen();
@@ -37,7 +35,7 @@ test("the idea bank filters by person", async () => {
 test("one tap promises an idea for the person's next date", async () => {
   const { server, seeded } = await renderApp({ path: "/ideas", seed: seedSampleAccount });
 
-  await press("Promise Changing robe");
+  await pressControl("Promise Changing robe");
   await advanceTimers(10_000);
 
   const idea = findRow(server, "gift-ideas", "Changing robe");
@@ -52,12 +50,12 @@ test("one tap promises an idea for the person's next date", async () => {
 
 test("a new promise proposes the next date of the chosen person", async () => {
   const { server, seeded } = await renderApp({ path: "/promises", seed: seedSampleAccount });
-  await press("Add a promise");
-  await fireEvent.changeText(await screen.findByLabelText("Gift"), "Cookbook");
+  await pressControl("Add a promise");
+  await fillField("Gift", "Cookbook");
 
-  await press(/^For,/);
-  await press("Tomas", "radio");
-  await press("Save");
+  await pressControl(/^For,/);
+  await pressControl("Tomas", "radio");
+  await pressControl("Save");
   await advanceTimers(100);
 
   expect(findRow(server, "promises", "Cookbook")).toMatchObject({
@@ -80,7 +78,7 @@ describe("a promise made from an idea", () => {
   test("marks the idea as given when it is done", async () => {
     const { server } = await renderPromise();
 
-    await press("Given: Robe", "checkbox");
+    await pressControl("Given: Robe", "checkbox");
     await advanceTimers(10_000);
 
     expect(server.listRows("promises")).toMatchObject([{ done: true, givenOn: "2027-01-10" }]);
@@ -89,9 +87,9 @@ describe("a promise made from an idea", () => {
 
   test("frees the idea when it is deleted", async () => {
     const { server } = await renderPromise();
-    await press(/^Robe/);
+    await pressControl(/^Robe/);
 
-    await press("Delete");
+    await pressControl("Delete");
     await screen.findByText("Deleted Robe");
     await advanceTimers(10_000);
 
@@ -105,7 +103,7 @@ test.each([
 ])("the %s filter lists only %s", async (filter, expectedTitle) => {
   await renderApp({ path: "/promises", seed: seedSampleAccount });
 
-  await press(filter, "tab");
+  await pressControl(filter, "tab");
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.getAllByRole("checkbox")).toHaveLength(1);
@@ -115,13 +113,12 @@ test("an idea for a private person cannot be shared", async () => {
   await renderApp({
     path: "/ideas",
     seed(context) {
-      const partner = context.server.createSession("jo@example.com", "Jo").user;
-      context.server.linkCouple(context.session.user.id, partner.id, "monthly");
+      linkPartner(context);
       seedSampleAccount(context);
     },
   });
 
-  await press(/^Changing robe/);
+  await pressControl(/^Changing robe/);
 
   expect(await screen.findByText("Only you, because Mum is private.")).toBeOnTheScreen();
   expect(screen.queryByText("You and Jo")).not.toBeOnTheScreen();

@@ -14,10 +14,9 @@ import { useLocalSearchParams } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
 import { BackBar } from "../../components/BackBar";
 import { MissingRowScreen } from "../../components/MissingRowScreen";
@@ -37,7 +36,6 @@ export function StagesScreen(): ReactElement {
   const writer = useWriter();
   const { haptics } = useServices();
   const openSheet = useSheet();
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS), []);
   if (!goal) return <MissingRowScreen />;
 
   function reorderStages(move: { from: number; to: number }): void {
@@ -56,7 +54,8 @@ export function StagesScreen(): ReactElement {
       <ReorderableList
         data={stages}
         keyExtractor={(stage) => stage.id}
-        panGesture={panGesture}
+        // Its replacement, `panGesture`, is typed for version 2 of the gesture handler only.
+        panActivateAfterLongPress={DRAG_DELAY_MS}
         onReorder={reorderStages}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -1,6 +1,13 @@
 import { seedGoals } from "@keepdear/dev/sample/seedGoals";
+import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { useState } from "react";
+
+// The animated ref of Reanimated's mock is a plain object, but the reorderable list calls it.
+jest
+  .spyOn(require("react-native-reanimated"), "useAnimatedRef")
+  .mockImplementation(() => useState(() => () => {})[0]);
 
 function renderGoal(pathSuffix = "") {
   return renderApp({
@@ -9,16 +16,12 @@ function renderGoal(pathSuffix = "") {
   });
 }
 
-async function press(name, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 test("a new goal opens with no progress", async () => {
   await renderApp({ path: "/goals" });
-  await press("Add a goal");
+  await pressControl("Add a goal");
 
-  await fireEvent.changeText(await screen.findByLabelText("Goal"), "Move house");
-  await press("Save");
+  await fillField("Goal", "Move house");
+  await pressControl("Save");
 
   expect(await screen.findByText("What comes first?")).toBeOnTheScreen();
   expect(screen.getByText("0%")).toBeOnTheScreen();
@@ -27,7 +30,7 @@ test("a new goal opens with no progress", async () => {
 test("ticking a task advances the goal and its stage", async () => {
   await renderGoal();
 
-  await press("Compare flights", "checkbox");
+  await pressControl("Compare flights", "checkbox");
 
   expect(await screen.findByText("50%")).toBeOnTheScreen();
   expect(screen.getByText("Book · 2 of 3")).toBeOnTheScreen();
@@ -41,29 +44,29 @@ test("spending over the budget is labelled", async () => {
 
 test("an expense adds to the spent amount", async () => {
   await renderGoal();
-  await press(/spent/);
+  await pressControl(/spent/);
 
-  await fireEvent.changeText(await screen.findByLabelText("Amount"), "19.99");
-  await press("Save");
+  await fillField("Amount", "19.99");
+  await pressControl("Save");
 
   expect(await screen.findByText("€139.99 over")).toBeOnTheScreen();
 });
 
 test("a task is added to the stage whose button was pressed", async () => {
   await renderGoal();
-  await press("Add a task to Decide");
+  await pressControl("Add a task to Decide");
 
-  await fireEvent.changeText(await screen.findByLabelText("What needs doing?"), "Tell Mum");
-  await press("Save");
+  await fillField("What needs doing?", "Tell Mum");
+  await pressControl("Save");
 
   expect(await screen.findByText("Decide · 2 of 3")).toBeOnTheScreen();
 });
 
 test("an idea becomes a task", async () => {
   const { server } = await renderGoal();
-  await press("Ideas", "tab");
+  await pressControl("Ideas", "tab");
 
-  await press("Make a task of Day trip to Sintra");
+  await pressControl("Make a task of Day trip to Sintra");
   await advanceTimers(10_000);
 
   expect(server.listRows("tasks").map(({ title }) => title)).toContain("Day trip to Sintra");
@@ -73,7 +76,7 @@ test("an idea becomes a task", async () => {
 test("a moved stage keeps its new position on the server", async () => {
   const { server } = await renderGoal("/stages");
 
-  await press("Move Pack up");
+  await pressControl("Move Pack up");
 
   await waitFor(() => {
     const stages = server.listRows("stages").sort((first, second) => first.order - second.order);
@@ -83,9 +86,9 @@ test("a moved stage keeps its new position on the server", async () => {
 
 test("a deleted stage leaves its tasks in the goal", async () => {
   const { server } = await renderGoal("/stages");
-  await press("Pack");
+  await pressControl("Pack");
 
-  await press("Delete");
+  await pressControl("Delete");
   await screen.findByText("Deleted Pack. Its tasks stay.");
   await advanceTimers(10_000);
 
@@ -96,11 +99,11 @@ test("a deleted stage leaves its tasks in the goal", async () => {
 
 test("Undo brings a deleted goal back with its tasks", async () => {
   await renderApp({ seed: ({ seeder }) => seedGoals(seeder), path: "/goals" });
-  await press(/Lisbon in May/);
-  await press("More options");
-  await press("Delete goal");
+  await pressControl(/Lisbon in May/);
+  await pressControl("More options");
+  await pressControl("Delete goal");
 
-  await press("Undo");
+  await pressControl("Undo");
 
   expect(await screen.findByText("38%")).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { more } from "./more";
 import { people } from "./people";
 import { preferences } from "./preferences";
 import { reminders } from "./reminders";
+import { settings } from "./settings";
 import { sharing } from "./sharing";
 import { shell } from "./shell";
 import { sync } from "./sync";
@@ -36,6 +37,7 @@ export const en = {
   people,
   preferences,
   reminders,
+  settings,
   sharing,
   shell,
   sync,

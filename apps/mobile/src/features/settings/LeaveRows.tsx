@@ -1,0 +1,73 @@
+import { Row, RowGroup, useConfirm, useSheet, useShowToast } from "@keepdear/design-system";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "../../i18n/getErrorMessage";
+import { useCouple, useUser } from "../../session/hooks";
+import { useSessionManager } from "../../session/SessionContext";
+import { useReplica } from "../../sync/hooks";
+import { IrreversibleActionSheet } from "./IrreversibleActionSheet";
+import { UnlinkSheet } from "./UnlinkSheet";
+
+/** Signing out, unlinking and deleting the account. */
+export function LeaveRows(): ReactElement {
+  const { t } = useTranslation();
+  const sessions = useSessionManager();
+  const { email } = useUser();
+  const partnerName = useCouple()?.partner?.displayName;
+  const unsentCount = useReplica(({ unsentWrites }) => unsentWrites.length);
+  const confirm = useConfirm();
+  const openSheet = useSheet();
+  const showToast = useShowToast();
+  const unsentWarning =
+    unsentCount > 0 && t("settings.signOut.unsentMessage", { count: unsentCount });
+  const confirmLabel = t("settings.signOut.action");
+
+  async function signOut(): Promise<void> {
+    const title = t("settings.signOut.unsentTitle");
+    if (!unsentWarning || (await confirm({ title, message: unsentWarning, confirmLabel }))) {
+      await sessions.signOut();
+    }
+  }
+
+  async function signOutEverywhere(): Promise<void> {
+    const message = unsentWarning || t("settings.signOut.everywhereMessage");
+    if (!(await confirm({ title: t("settings.signOut.everywhereTitle"), message, confirmLabel })))
+      return;
+    await sessions
+      .signOutEverywhere()
+      .catch((error) => showToast({ tone: "danger", message: getErrorMessage(error) }));
+  }
+
+  function openDeleteSheet(): void {
+    openSheet(() => (
+      <IrreversibleActionSheet
+        title={t("settings.deleteAccount.title", { email })}
+        consequences={[
+          t("settings.deleteAccount.message"),
+          partnerName !== undefined && t("settings.deleteAccount.couple", { name: partnerName }),
+        ]}
+        confirmLabel={t("settings.deleteAccount.confirm")}
+        onConfirm={() => sessions.deleteAccount()}
+      />
+    ));
+  }
+
+  return (
+    <RowGroup>
+      <Row title={confirmLabel} onPress={signOut} />
+      <Row title={t("settings.signOut.everywhere")} onPress={signOutEverywhere} />
+      {partnerName !== undefined && (
+        <Row
+          title={t("settings.unlink.action", { name: partnerName })}
+          titleTone="danger"
+          onPress={() => openSheet(() => <UnlinkSheet partnerName={partnerName} />)}
+        />
+      )}
+      <Row
+        title={t("settings.deleteAccount.action")}
+        titleTone="danger"
+        onPress={openDeleteSheet}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { useReplica, useSyncFailure } from "../../sync/hooks";
+
+export function useSyncSummary(): string {
+  const { t } = useTranslation();
+  const failure = useSyncFailure();
+  const unsentCount = useReplica(({ unsentWrites }) => unsentWrites.length);
+  const refusedCount = useReplica((state) => state.refusedWrites.length + state.damagedWriteCount);
+  if (refusedCount > 0) return t("settings.sync.refused", { count: refusedCount });
+  if (unsentCount > 0) return t("settings.sync.unsent", { count: unsentCount });
+  return t(failure ? "settings.sync.offline" : "settings.sync.upToDate");
+}

@@ -1,0 +1,55 @@
+import { expect, test } from "../support/playwright/screenshotFixtures";
+
+const now = "2027-01-10T10:00:00Z";
+
+test("settings and its sheets", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "settings-linked", path: "/settings", now });
+  await expect(page.getByText("Unlink from Jo")).toBeAttached();
+  await capture("settings");
+  for (const [name, button] of [
+    ["name", /^Name/],
+    ["theme", /^Theme/],
+    ["export", /^Export/],
+    ["unlink", /^Unlink/],
+    ["delete", /^Delete account/],
+  ] as const) {
+    await page.getByRole("button", { name: button }).click();
+    await capture(`settings-${name}`);
+    await page.getByRole("button", { name: "Close" }).last().click();
+  }
+  await capture("settings-end");
+});
+
+for (const [name, scenario, path, text] of [
+  ["email", "empty", "email", "Change your email"],
+  ["privacy", "empty", "privacy", "Only this phone"],
+  ["reminders", "sample", "notifications", "Mum turns 60"],
+  ["reminders-denied", "settings-notifications-denied", "notifications", "Open settings"],
+  ["sync-empty", "empty", "sync", "Nothing waiting"],
+]) {
+  test(`settings: ${name}`, async ({ page, openApp, capture }) => {
+    await openApp({ scenario, path: `/settings/${path}`, now });
+    await expect(page.getByText(text).first()).toBeVisible();
+    await capture(`settings-${name}`);
+  });
+}
+
+test("refused and unsent writes", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "sample", path: "/goals", now });
+  await page.getByText("Lisbon in May").click();
+  await page.evaluate(() => {
+    keepdearControls.server.failRequests(
+      { status: 410, code: "row_deleted" },
+      { method: "put", count: 1 },
+    );
+    keepdearControls.server.failRequests("network", { method: "put" });
+  });
+  await page.getByRole("checkbox", { name: "Travel insurance" }).click();
+  await page.getByRole("checkbox", { name: "Flat in Alfama" }).click();
+  await capture("write-refused");
+  await page.getByRole("button", { name: "Review" }).click();
+  await expect(page.getByText("Waiting to send")).toBeVisible();
+  await capture("settings-sync");
+  await page.getByRole("button", { name: /deleted on another phone/ }).click();
+  await capture("settings-sync-refused");
+});
