@@ -2,7 +2,7 @@
 
 use std::{sync::Arc, time::Duration};
 
-use sqlx::{PgPool, postgres::PgPoolOptions};
+use sqlx::{Connection, PgPool, postgres::PgPoolOptions};
 use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
@@ -18,6 +18,8 @@ use crate::{
 
 /// Bounds the processor time and memory that shop pages can take from other requests.
 const MAX_CONCURRENT_EXTRACTIONS: usize = 2;
+/// A busy connection skips the liveness ping, which would add a round trip to each query.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_millis(250);
 const POOL_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// The external services that each binary injects.
@@ -77,5 +79,14 @@ fn create_pool(config: &Config) -> PgPool {
     PgPoolOptions::new()
         .max_connections(config.pool_size)
         .acquire_timeout(POOL_ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_lazy_with(config.database.clone())
 }

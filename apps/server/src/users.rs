@@ -11,6 +11,7 @@ use crate::{
     auth::AuthenticatedUser,
     error::{ApiResult, ErrorCode},
     json::JsonBody,
+    resources::get_profile_id,
     state::AppState,
     sync::SyncTransaction,
     values::{EmailAddress, Timestamp, Title},
@@ -47,16 +48,23 @@ pub async fn find_or_create_user(
     connection: &mut PgConnection,
     email: &EmailAddress,
 ) -> sqlx::Result<Uuid> {
+    let new_id = Uuid::new_v4();
+    // A partner can compute the ID of the profile row, so a tombstone reserves it for its owner.
     sqlx::query_scalar!(
         "WITH account AS (
-             INSERT INTO users (email) VALUES ($1)
+             INSERT INTO users (id, email) VALUES ($1, $2)
              ON CONFLICT (email) DO UPDATE SET display_name = users.display_name
              RETURNING id
          ), counter AS (
-             INSERT INTO sync_counters (user_id) SELECT id FROM account ON CONFLICT DO NOTHING
+             INSERT INTO sync_counters (user_id) SELECT id FROM account WHERE id = $1
+         ), profile AS (
+             INSERT INTO rows (id, resource, owner_id, deleted, created_at, updated_at)
+             SELECT $3, 'people', id, true, 'epoch', 'epoch' FROM account WHERE id = $1
          )
          SELECT id FROM account",
+        new_id,
         email.as_str(),
+        get_profile_id(new_id),
     )
     .fetch_one(connection)
     .await

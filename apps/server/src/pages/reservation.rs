@@ -94,8 +94,7 @@ impl ReservationPage<'_> {
         let GuestReservation {
             item, share_token, ..
         } = self.reservation;
-        let is_open = self.reservation.remaining_amount > Some(0)
-            && self.is_item_listed();
+        let is_open = self.reservation.remaining_amount > Some(0) && self.is_item_listed();
         let share_token = share_token.as_ref().filter(|_| is_open)?;
         Some(format!("/w/{share_token}/items/{}/pledge", item.id))
     }

@@ -304,12 +304,29 @@ async fn a_later_partner_sees_nothing_from_an_earlier_couple_even_if_writes_race
     );
 }
 
+fn get_profile_path(user: &TestUser) -> String {
+    format!(
+        "/v1/people/{}",
+        Uuid::new_v5(&user.id.parse().unwrap(), b"profile")
+    )
+}
+
 async fn create_profile(user: &TestUser) -> Value {
-    let id = Uuid::new_v5(&user.id.parse().unwrap(), b"profile");
     let fields = json!({ "name": "Ada L.", "birthday": "1990-07-12", "isProfile": true, "visibility": "shared" });
-    user.put(&format!("/v1/people/{id}"), create_body("people", fields))
+    user.put(&get_profile_path(user), create_body("people", fields))
         .await
         .expect_status(200)
+}
+
+#[tokio::test]
+async fn the_partner_cannot_take_the_id_of_the_profile_row() {
+    let (_server, owner, partner) = TestServer::start_with_paid_couple().await;
+
+    let response = partner
+        .put(&get_profile_path(&owner), create_body("people", json!({})))
+        .await;
+
+    response.expect_error(404, "not_found");
 }
 
 #[tokio::test]

@@ -88,8 +88,9 @@ async fn a_future_timestamp_is_clamped_to_the_database_clock() {
     user.create_row("goals", json!({ "updatedAt": FUTURE, "createdAt": FUTURE }))
         .await;
 
-    let query =
-        sqlx::query_scalar::<_, bool>("SELECT greatest(created_at, updated_at) <= now() FROM rows");
+    let query = sqlx::query_scalar::<_, bool>(
+        "SELECT max(greatest(created_at, updated_at)) <= now() FROM rows",
+    );
     assert!(query.fetch_one(&server.pool).await.unwrap());
 }
 
