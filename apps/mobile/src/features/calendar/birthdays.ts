@@ -40,8 +40,12 @@ export function getBirthdayTitle(name: string): string {
   return truncateText(i18n.t("calendar.birthdayTitle", { name }), MAX_TITLE_LENGTH);
 }
 
-export function createPerson(account: WritableAccount, fields: NewRowFields<"people">): Person {
-  const person = account.writer.createRow("people", fields);
+export function createPerson(
+  account: WritableAccount,
+  fields: NewRowFields<"people">,
+  id?: string,
+): Person {
+  const person = account.writer.createRow("people", fields, id);
   if (person.birthday) copyBirthdayToEvents(account, person);
   return person;
 }

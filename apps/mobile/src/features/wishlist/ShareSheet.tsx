@@ -2,26 +2,20 @@ import {
   Banner,
   Button,
   Icon,
-  IconAction,
-  Inline,
   Row,
   RowGroup,
   Sheet,
-  SurfaceCard,
   SwitchRow,
-  spacing,
-  Text,
   useCurrentSheet,
 } from "@keepdear/design-system";
 import { router } from "expo-router";
-import Copy from "lucide-react-native/icons/copy";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Globe from "lucide-react-native/icons/globe";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { LinkCard } from "../../components/LinkCard";
 import { useDeviceSetting } from "../../lib/useDeviceSetting";
 import { useRow } from "../../sync/hooks";
 import { useWishlistLink } from "./useWishlistLink";
@@ -50,25 +44,12 @@ export function ShareSheet({ wishlist: openedWishlist }: { wishlist: Wishlist })
     >
       {status === "pendingOn" && <Banner kind="offline" message={t("wishlist.share.notLiveYet")} />}
       {status === "pendingOff" && <Banner kind="offline" message={t("wishlist.share.stillLive")} />}
-      <SurfaceCard padding="rows">
-        <Inline gap="sm">
-          <Text
-            variant="label"
-            tone={isOff ? "secondary" : "default"}
-            selectable
-            style={styles.url}
-          >
-            {url}
-          </Text>
-          <IconAction
-            icon={Copy}
-            tone="accent"
-            label={t("wishlist.share.copy")}
-            isDisabled={isOff}
-            onPress={copyLink}
-          />
-        </Inline>
-      </SurfaceCard>
+      <LinkCard
+        url={url}
+        copyLabel={t("wishlist.share.copy")}
+        isDisabled={isOff}
+        onCopy={copyLink}
+      />
       <RowGroup>
         <SwitchRow
           title={t("wishlist.share.switchLabel")}
@@ -89,5 +70,3 @@ export function ShareSheet({ wishlist: openedWishlist }: { wishlist: Wishlist })
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ url: { flex: 1, minWidth: 0, paddingVertical: spacing.md } });

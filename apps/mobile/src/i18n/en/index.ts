@@ -1,6 +1,8 @@
 import { auth } from "./auth";
 import { calendar } from "./calendar";
 import { common } from "./common";
+import { connectionMap } from "./connectionMap";
+import { contacts } from "./contacts";
 import { designSystem } from "./designSystem";
 import { errors } from "./errors";
 import { formats } from "./formats";
@@ -13,6 +15,7 @@ import { more } from "./more";
 import { people } from "./people";
 import { preferences } from "./preferences";
 import { reminders } from "./reminders";
+import { search } from "./search";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
 import { shell } from "./shell";
@@ -25,6 +28,8 @@ export const en = {
   auth,
   calendar,
   common,
+  connectionMap,
+  contacts,
   designSystem,
   errors,
   formats,
@@ -37,6 +42,7 @@ export const en = {
   people,
   preferences,
   reminders,
+  search,
   settings,
   sharing,
   shell,

@@ -23,6 +23,7 @@ export const people = {
   form: {
     newTitle: "New person",
     editTitle: "Edit person",
+    editLabel: "Edit {{name}}",
     name: "Name",
     relation: "Relationship",
     birthday: "Birthday",

@@ -61,6 +61,7 @@ export const preferences = {
     revoke: "Revoke link",
     revokeTitle: "Revoke the link for {{name}}?",
     revokeMessage: "It stops working for everyone, for good. Sharing again creates a new link.",
+    revokeConfirm: "Revoke",
     revoked: "Link revoked",
   },
 } as const;

@@ -1,0 +1,71 @@
+import type { Row } from "@keepdear/api";
+import { Icon, PageHeading, Stack, sizes, spacing, Text, Touchable } from "@keepdear/design-system";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useToday } from "../../lib/useToday";
+import { useRowsBy } from "../../sync/hooks";
+import { DateCountdown } from "../calendar/DateCountdown";
+import { findPersonsNextOccurrence } from "../calendar/occurrences";
+import { describeOccurrence } from "../calendar/occurrenceText";
+import { PersonAvatar } from "./PersonAvatar";
+import { usePersonSheet } from "./PersonSheet";
+import { ClosenessRating, usePersonSummary } from "./personParts";
+
+const AVATAR_SIZE = 72;
+
+type PersonProps = { person: Row<"people"> };
+
+export function PersonHeading({ person }: PersonProps): ReactElement {
+  const { t } = useTranslation();
+  const openPersonSheet = usePersonSheet();
+  return (
+    <Stack>
+      <PageHeading
+        title={person.name}
+        subtitle={usePersonSummary(person)}
+        subtitleAccessory={<ClosenessRating level={person.closeness} />}
+        leading={
+          <Touchable
+            aria-label={t("people.form.editLabel", { name: person.name })}
+            onPress={() => openPersonSheet({ person })}
+          >
+            <PersonAvatar person={person} size={AVATAR_SIZE} />
+          </Touchable>
+        }
+      />
+      <NextCountdown person={person} />
+    </Stack>
+  );
+}
+
+function NextCountdown({ person }: PersonProps): ReactElement | null {
+  const events = useRowsBy("date-events", "personId", person.id);
+  const occurrence = findPersonsNextOccurrence(events, person.id, useToday());
+  if (!occurrence) return null;
+  return (
+    <Touchable
+      onPress={() => router.push(`/dates/${occurrence.event.id}`)}
+      style={styles.countdown}
+    >
+      <Text variant="bodyMedium" numberOfLines={2} style={styles.occasion}>
+        {describeOccurrence(occurrence, person).title}
+      </Text>
+      <DateCountdown date={occurrence.date} />
+      <Icon icon={ChevronRight} size={18} tone="secondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+  },
+  occasion: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import type { Row as StoredRow } from "@keepdear/api";
+import { Row } from "@keepdear/design-system";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { PersonAvatar } from "./PersonAvatar";
+import { ClosenessRating, usePersonSummary } from "./personParts";
+import { usePersonMenu } from "./usePersonMenu";
+
+/** A press opens the person, and a long press their menu. */
+export function PersonRow({ person }: { person: StoredRow<"people"> }): ReactElement {
+  const openMenu = usePersonMenu(person);
+  return (
+    <Row
+      title={person.name}
+      subtitle={usePersonSummary(person)}
+      leading={<PersonAvatar person={person} />}
+      trailing={<ClosenessRating level={person.closeness} />}
+      onPress={() => router.push(`/people/${person.id}`)}
+      onLongPress={openMenu}
+    />
+  );
+}

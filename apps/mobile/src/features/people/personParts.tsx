@@ -1,0 +1,26 @@
+import type { Row } from "@keepdear/api";
+import { Rating } from "@keepdear/design-system";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { joinDetails } from "../../lib/text";
+import { useFormatters } from "../../lib/useFormatters";
+import { useReplica } from "../../sync/hooks";
+import { getBirthday } from "../calendar/birthdays";
+import { useSharedMark } from "../sharing";
+
+/** "Parent · 19 January · Shared" */
+export function usePersonSummary(person: Row<"people">): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const birthday = useReplica(({ tables }) => getBirthday(tables["date-events"], person));
+  return joinDetails(
+    t(`people.relations.${person.relation}`),
+    birthday && formatDate(birthday.date, "dayMonth"),
+    useSharedMark(person),
+  );
+}
+
+export function ClosenessRating({ level }: { level: number }): ReactElement {
+  const { t } = useTranslation();
+  return <Rating kind="dots" value={level} label={t("people.closeness.value", { level })} />;
+}

@@ -1,0 +1,20 @@
+export const search = {
+  promptTitle: "Find anything you've noted",
+  promptMessage: "People, likes, dates, gifts, wishes, goals and memories. Never your vault.",
+  noMatchTitle: "Nothing matches “{{query}}”",
+  noMatchMessage: "Check the spelling, or try fewer words.",
+  sections: {
+    people: "People",
+    "date-events": "Dates",
+    preferences: "Preferences",
+    "gift-ideas": "Gift ideas",
+    promises: "Promises",
+    wishlists: "Wishlists",
+    "wish-items": "Wishes",
+    goals: "Goals",
+    stages: "Goal stages",
+    tasks: "Tasks",
+    "goal-ideas": "Goal ideas",
+    albums: "Memories",
+  },
+} as const;

@@ -1,0 +1,123 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "../support/playwright/screenshotFixtures";
+
+const launchOptions = { path: "/people", now: "2027-01-10T10:00:00Z" };
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name }).last().click();
+}
+
+function selectTab(page: Page, name: string): Promise<void> {
+  return page.getByRole("tab", { name, exact: true }).last().click();
+}
+
+test("the list and the map", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "sample" });
+  await expect(page.getByText("Tomas")).toBeVisible();
+  await capture("people-list");
+  await page.getByRole("searchbox").fill("zed");
+  await capture("people-no-match");
+  await selectTab(page, "Map");
+  await capture("people-map");
+  await pressButton(page, "Add a person");
+  await capture("people-form");
+});
+
+test("no people", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "empty" });
+  await expect(page.getByText("Keep your people close")).toBeVisible();
+  await capture("people-empty");
+  await selectTab(page, "Map");
+  await capture("people-map-0");
+});
+
+for (const personCount of [1, 12, 150]) {
+  test(`a map of ${personCount}`, async ({ page, openApp, capture }) => {
+    await openApp({ ...launchOptions, scenario: `people-${personCount}` });
+    await selectTab(page, "Map");
+    await expect(page.getByRole("button", { name: /closeness \d of 5/ })).toHaveCount(personCount);
+    await capture(`people-map-${personCount}`);
+  });
+}
+
+test("a person's tabs and sheets", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "sample" });
+  await pressButton(page, /^Mum/);
+  await expect(page.getByText("Peonies")).toBeVisible();
+  await capture("person-preferences");
+  await pressButton(page, "Add a size");
+  await capture("person-size-form");
+  await pressButton(page, /^Close$/);
+  for (const name of ["Ideas", "Promises", "Dates"]) {
+    await selectTab(page, name);
+    await capture(`person-${name.toLowerCase()}`);
+  }
+  await pressButton(page, "More options");
+  await capture("person-menu");
+  await pressButton(page, "Delete person");
+  await expect(page.getByText("Delete Mum?")).toBeVisible();
+  await capture("person-delete");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Edit Mum");
+  await capture("person-edit");
+});
+
+test("sharing preferences offline", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "sample" });
+  await pressButton(page, /^Mum/);
+  await pressButton(page, "Share preferences");
+  await capture("person-share");
+  await page.evaluate(() => keepdearControls.services.network.setOnline(false));
+  await pressButton(page, "Create link");
+  await expect(page.getByText("isn't live yet")).toBeVisible();
+  await capture("person-share-offline");
+});
+
+test("a person without notes", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "people-1" });
+  await pressButton(page, /^Ada/);
+  await capture("person-empty");
+  await selectTab(page, "Ideas");
+  await capture("person-empty-ideas");
+});
+
+test("a long name", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "people-long" });
+  await pressButton(page, /^Great-aunt/);
+  await capture("person-long");
+});
+
+test("importing contacts", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, path: "/people/import", scenario: "contacts" });
+  await expect(page.getByText("You choose who to add")).toBeVisible();
+  await capture("contacts-intro");
+  await page.evaluate(() => keepdearControls.services.contacts.setPromptAnswer("limited"));
+  await pressButton(page, "Continue");
+  await expect(page.getByText("Amara Okafor")).toBeVisible();
+  await capture("contacts-review");
+  await pressButton(page, "Birthday of Cleo Marchetti");
+  await expect(page.getByLabel("Day", { exact: true })).toBeFocused();
+  await page.keyboard.type("31021990", { delay: 80 });
+  await pressButton(page, "Save");
+  await expect(page.getByText("That month is shorter.")).toBeVisible();
+  await capture("contacts-birthday");
+});
+
+test("denied contacts", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, path: "/people/import", scenario: "empty" });
+  await expect(page.getByText("You choose who to add")).toBeVisible();
+  await page.evaluate(() => keepdearControls.services.contacts.setPromptAnswer("denied"));
+  await pressButton(page, "Continue");
+  await expect(page.getByText("can't see your contacts")).toBeVisible();
+  await capture("contacts-denied");
+});
+
+test("searching", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, path: "/search", scenario: "sample" });
+  await expect(page.getByText("Find anything")).toBeVisible();
+  await capture("search-prompt");
+  await page.getByRole("searchbox").fill("bo");
+  await capture("search-results");
+  await page.getByRole("searchbox").fill("zeppelin");
+  await capture("search-no-match");
+});
