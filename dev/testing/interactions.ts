@@ -11,3 +11,8 @@ export async function pressControl(name: string | RegExp, role: Role = "button")
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Waits for the switch labelled `label`, and sets it. */
+export async function setSwitch(label: string, value: boolean): Promise<void> {
+  await fireEvent(await screen.findByLabelText(label), "valueChange", value);
+}

@@ -1,5 +1,13 @@
 import { ApiError } from "@keepdear/api";
-import { Button, CodeField, IconTile, useShowToast } from "@keepdear/design-system";
+import {
+  Button,
+  CodeField,
+  IconTile,
+  Stack,
+  sizes,
+  Text,
+  useShowToast,
+} from "@keepdear/design-system";
 import { useMutation } from "@tanstack/react-query";
 import Mail from "lucide-react-native/icons/mail";
 import { type ReactElement, useState } from "react";
@@ -62,7 +70,6 @@ export function CodeStep({
     else if (!verification.isPending) verification.mutate(enteredCode);
   }
 
-  const isCoolingDown = cooldown.remainingSeconds > 0;
   return (
     <StepPage
       mark={<IconTile icon={Mail} size={64} />}
@@ -83,17 +90,20 @@ export function CodeStep({
         onChangeText={changeCode}
         onComplete={submitCode}
       />
-      <Button
-        variant="text"
-        label={
-          isCoolingDown
-            ? t("auth.code.resendIn", { count: cooldown.remainingSeconds })
-            : t("auth.code.resend")
-        }
-        isDisabled={isCoolingDown}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      <Stack justify="center" style={{ minHeight: sizes.control }}>
+        {cooldown.remainingSeconds > 0 ? (
+          <Text tone="secondary" align="center">
+            {t("auth.code.resendIn", { count: cooldown.remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="text"
+            label={t("auth.code.resend")}
+            isLoading={resend.isPending}
+            onPress={() => resend.mutate()}
+          />
+        )}
+      </Stack>
     </StepPage>
   );
 }

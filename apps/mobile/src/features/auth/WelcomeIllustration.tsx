@@ -49,8 +49,8 @@ export function WelcomeIllustration(): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  canvas: { alignSelf: "center", width: 288, height: 204 },
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  canvas: { alignSelf: "center", width: 288, height: 212 },
   date: {
     position: "absolute",
     top: 38,
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.background,
+    backgroundColor: colorScheme === "dark" ? colors.surface : colors.background,
     boxShadow: `0 10px 24px -12px ${colors.shadow}`,
   },
   like: { top: 0, right: 0, transform: [{ rotate: "5deg" }] },

@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { getDisplayHost } from "../../lib/links";
 import { useIsOnline } from "../../session/hooks";
 import type { Product } from "./fetchProduct";
+import { hasDetails } from "./productFields";
 import type { LinkImport } from "./useLinkImport";
 
 const TILES_BY_STATUS = {
@@ -24,7 +25,7 @@ function getStatus(
   isFetching: boolean,
   isOnline: boolean,
 ): keyof typeof TILES_BY_STATUS {
-  if (product && (product.title !== null || product.price !== null)) return "found";
+  if (product && hasDetails(product)) return "found";
   if (!isOnline) return "offline";
   return isFetching ? "loading" : "failed";
 }
@@ -44,7 +45,9 @@ export function LinkImportStatus({ lookup }: Pick<LinkImport, "lookup">): ReactE
         <Row
           title={t(`linkImport.${status}`, { host: getDisplayHost(lookup.url) })}
           subtitle={t(`linkImport.${status}Hint`)}
-          leading={<IconTile {...TILES_BY_STATUS[status]} size={56} photo={photo} />}
+          leading={
+            <IconTile {...TILES_BY_STATUS[status]} size={photo ? 64 : undefined} photo={photo} />
+          }
           indicator={status === "loading" && <DelayedSpinner />}
           trailingControl={
             status === "failed" && (

@@ -22,7 +22,12 @@ export function limitTitle(text: string): string {
   return truncateText(text, MAX_TITLE_LENGTH).trim();
 }
 
-export type ProductPatch = { title?: string; price?: number; currency?: string };
+/** False for a page without a product, such as a bot check. */
+export function hasDetails(product: Product): boolean {
+  return product.title !== null || product.price !== null;
+}
+
+type ProductPatch = { title?: string; price?: number; currency?: string };
 
 /** The fields that `product` may set: a title that the user did not type, and a missing price. */
 export function getProductPatch(

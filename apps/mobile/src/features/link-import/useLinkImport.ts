@@ -31,10 +31,11 @@ export type LinkImport = {
 export function useLinkImport(form: LinkForm, initialLink?: LinkInText | null): LinkImport {
   const getQueryOptions = useProductQueryOptions();
   const completeSavedRow = useRowCompletion();
-  const [lookupUrl, setLookupUrl] = useState<string | null>(null);
-  const query = useQuery({ ...getQueryOptions(lookupUrl ?? ""), enabled: lookupUrl !== null });
+  // An object, so that pasting the same link again fills the form again.
+  const [request, setRequest] = useState<{ url: string } | null>(null);
+  const query = useQuery({ ...getQueryOptions(request?.url ?? ""), enabled: request !== null });
   /** What the import last wrote. A field that still holds it was not typed by the user. */
-  const filled = useRef({ title: "", priceText: "", productUrl: "" });
+  const filled = useRef({ title: "", priceText: "" });
   const { isSubmitted } = form.formState;
 
   const isTitleReplaceable = (): boolean =>
@@ -56,8 +57,16 @@ export function useLinkImport(form: LinkForm, initialLink?: LinkInText | null): 
 
   function importLink({ url, remainingText }: LinkInText): void {
     if (isTitleReplaceable()) fillTitle(limitTitle(remainingText));
+    const { price } = form.getValues();
+    if (price.text === filled.current.priceText) setValues({ price: { ...price, text: "" } });
+    filled.current.priceText = "";
     setValues({ url });
-    setLookupUrl(url);
+    setRequest({ url });
+  }
+
+  function importTypedLink(): void {
+    const url = getNewUrl();
+    if (url !== request?.url) setRequest(url === null ? null : { url });
   }
 
   function importLinkFromTitle(link: LinkInText): void {
@@ -76,11 +85,10 @@ export function useLinkImport(form: LinkForm, initialLink?: LinkInText | null): 
       filled.current.priceText = price.text;
       setValues({ price });
     }
-    filled.current.productUrl = url;
   });
   useEffect(() => {
-    if (query.data && lookupUrl) fillForm(query.data, lookupUrl);
-  }, [query.data, lookupUrl]);
+    if (query.data && request) fillForm(query.data, request.url);
+  }, [query.data, request]);
 
   const importInitialLink = useEffectEvent(importLink);
   useEffect(() => {
@@ -88,16 +96,16 @@ export function useLinkImport(form: LinkForm, initialLink?: LinkInText | null): 
   }, [initialLink]);
 
   return {
-    lookup: lookupUrl === null ? null : { url: lookupUrl, query },
+    lookup: request && { url: request.url, query },
     titleFieldProps: { onPasteLink: importLinkFromTitle },
-    urlFieldProps: { onPasteLink: importLink, onBlur: () => setLookupUrl(getNewUrl()) },
+    urlFieldProps: { onPasteLink: importLink, onBlur: importTypedLink },
     completeRow(resource, id, { title }) {
       const url = getNewUrl();
       const fallbackTitle = isTitleReplaceable() ? title : null;
-      const shouldFillPrice = filled.current.productUrl !== url;
-      if (url) void completeSavedRow({ resource, id, url, fallbackTitle, shouldFillPrice });
-      filled.current = { title: "", priceText: "", productUrl: "" };
-      setLookupUrl(null);
+      const isPriceRemoved = filled.current.priceText !== "" && form.getValues().price.text === "";
+      if (url) void completeSavedRow({ resource, id, url, fallbackTitle, isPriceRemoved });
+      filled.current = { title: "", priceText: "" };
+      setRequest(null);
     },
   };
 }

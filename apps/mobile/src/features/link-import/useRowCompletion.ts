@@ -3,7 +3,7 @@ import type { NetworkService } from "../../services/network";
 import { useServices } from "../../services/ServicesContext";
 import { useAccount } from "../../session/SessionContext";
 import type { Product } from "./fetchProduct";
-import { getProductPatch } from "./productFields";
+import { getProductPatch, hasDetails } from "./productFields";
 import { useProductQueryOptions } from "./useProductQueryOptions";
 
 export type LinkedResource = "wish-items" | "gift-ideas" | "preferences";
@@ -14,8 +14,8 @@ type RowCompletion = {
   url: string;
   /** The row's title if the user did not type it. Any other title is kept. */
   fallbackTitle: string | null;
-  /** False when the user has seen the product's price, and may have removed it. */
-  shouldFillPrice: boolean;
+  /** The user saw the product's price and removed it, so it is not filled in again. */
+  isPriceRemoved?: boolean;
 };
 
 function waitUntilOnline(network: NetworkService): Promise<void> {
@@ -39,7 +39,7 @@ export function useRowCompletion(): (completion: RowCompletion) => Promise<boole
   const getQueryOptions = useProductQueryOptions();
 
   function fillRow(product: Product, completion: RowCompletion): void {
-    const { resource, id, url, fallbackTitle, shouldFillPrice } = completion;
+    const { resource, id, url, fallbackTitle, isPriceRemoved = false } = completion;
     if (resource === "preferences") {
       const row = replica.getTables().preferences.get(id);
       if (row?.value !== url) return;
@@ -51,7 +51,7 @@ export function useRowCompletion(): (completion: RowCompletion) => Promise<boole
     const row = replica.getTables()[resource].get(id);
     if (row?.url !== url) return;
     const isTitleReplaceable = row.title === fallbackTitle;
-    const hasPrice = row.price !== null || !shouldFillPrice;
+    const hasPrice = row.price !== null || isPriceRemoved;
     writer.updateRow(resource, id, getProductPatch(product, { isTitleReplaceable, hasPrice }));
   }
 
@@ -60,7 +60,7 @@ export function useRowCompletion(): (completion: RowCompletion) => Promise<boole
     try {
       const product = await queryClient.fetchQuery(getQueryOptions(completion.url));
       fillRow(product, completion);
-      return true;
+      return hasDetails(product);
     } catch {
       return false;
     }

@@ -31,7 +31,8 @@ export function ShareSheet({ wishlist: openedWishlist }: { wishlist: Wishlist })
 
   return (
     <Sheet
-      title={t("wishlist.share.title", { title: wishlist.title })}
+      title={t("wishlist.share.title")}
+      subtitle={t("wishlist.share.permanent", { title: wishlist.title })}
       onClosed={() => setHasSeenNote(true)}
       footer={
         <Button

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import type { Wish } from "./wishes";
 import { useWishSummary, WishPriority, WishTile } from "./wishParts";
 
+export const WISH_TILE_SIZE = 60;
+
 type WishRowProps = {
   wish: Wish;
   /** Replaces the priority. */
@@ -15,7 +17,7 @@ export function WishRow({ wish, control, onPress }: WishRowProps): ReactElement 
     <Row
       title={wish.title}
       subtitle={useWishSummary(wish)}
-      leading={<WishTile wish={wish} size={60} />}
+      leading={<WishTile wish={wish} size={WISH_TILE_SIZE} />}
       trailing={!control && <WishPriority wish={wish} />}
       trailingControl={control}
       onPress={onPress}

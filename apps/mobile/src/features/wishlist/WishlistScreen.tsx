@@ -1,4 +1,4 @@
-import { EmptyView, Icon, ListPage, Row, TitleBar, useSheet } from "@keepdear/design-system";
+import { EmptyView, Icon, ListPage, Row, Stack, TitleBar, useSheet } from "@keepdear/design-system";
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -15,7 +15,7 @@ import { SharingCard } from "./SharingCard";
 import { useListActions } from "./useListActions";
 import { useSelectedWishlist } from "./useWishlists";
 import { useWishMenu } from "./useWishMenu";
-import { WishRow } from "./WishRow";
+import { WISH_TILE_SIZE, WishRow } from "./WishRow";
 import { listOpenWishes } from "./wishes";
 
 export function WishlistScreen(): ReactElement {
@@ -57,7 +57,12 @@ export function WishlistScreen(): ReactElement {
           <Row
             title={t("wishlist.received.title")}
             titleTone="secondary"
-            leading={<Icon icon={PackageCheck} tone="secondary" />}
+            hasDivider={wishes.length > 0}
+            leading={
+              <Stack align="center" style={{ width: WISH_TILE_SIZE }}>
+                <Icon icon={PackageCheck} tone="secondary" />
+              </Stack>
+            }
             trailing={String(receivedCount)}
             hasChevron
             onPress={() => router.push(`/wishlists/${wishlist.id}/received`)}

@@ -34,8 +34,7 @@ export function useWishMenu(): (wish: Wish) => void {
     showToast({
       message: t(network.isOnline() ? "linkImport.loading" : "linkImport.offline", { host }),
     });
-    const completion = { id, url, fallbackTitle: host, shouldFillPrice: true };
-    const isFound = await completeRow({ resource: "wish-items", ...completion });
+    const isFound = await completeRow({ resource: "wish-items", id, url, fallbackTitle: host });
     showToast({ message: t(isFound ? "linkImport.found" : "linkImport.failed", { host }) });
   }
 

@@ -5,9 +5,9 @@ export const linkImport = {
   found: "Filled in from {{host}}",
   foundHint: "Change anything that isn't right.",
   failed: "Couldn't read {{host}}",
-  failedHint: "Your link is kept. Add the details yourself.",
+  failedHint: "Link kept. Add the details yourself.",
   offline: "You're offline",
-  offlineHint: "Your link is kept. Add the details yourself, or save it now.",
+  offlineHint: "Link kept. Save now, or add the details yourself.",
   fillIn: "Fill in from the link",
   share: {
     title: "Save this link",

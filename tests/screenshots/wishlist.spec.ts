@@ -1,0 +1,112 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "../support/playwright/screenshotFixtures";
+
+const path = "/wishlist";
+const LAMP_URL = "https://lamps.example/oak";
+
+test.use({ locale: "en-GB" });
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+for (const [scenario, text] of [
+  ["empty", "make your day"],
+  ["wishlist-long", "Enamelled"],
+  ["wishlist-loading", "Wishlist"],
+  ["wishlist-unreachable", "Try again"],
+] as const) {
+  test(`wishlist in the scenario ${scenario}`, async ({ page, openApp, capture }) => {
+    await openApp({ scenario, path });
+    await expect(page.getByText(text).first()).toBeVisible();
+    await capture(`wishlist-${scenario.replace("wishlist-", "")}`);
+  });
+}
+
+test("wishlist and its wish sheets", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "sample", path });
+  await expect(page.getByText("6 wishes")).toBeVisible();
+  await capture("wishlist");
+  await pressButton(page, /Wireless headphones/);
+  await capture("wishlist-wish-menu");
+  await pressButton(page, "Edit");
+  await page.getByLabel("Price").fill("1.299");
+  await pressButton(page, "Save");
+  await capture("wishlist-wish-edit-error");
+  await pressButton(page, /Currency/);
+  await capture("wishlist-currency");
+});
+
+test("wishlist with a new wish", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "sample", path });
+  await expect(page.getByText("6 wishes")).toBeVisible();
+  await pressButton(page, "Add a wish");
+  await capture("wishlist-wish-new");
+});
+
+test("wishlist menus", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "wishlist-long", path });
+  await pressButton(page, "Switch list");
+  await capture("wishlist-lists");
+  await page.getByRole("radio", { name: /Birthday list/ }).click();
+  await pressButton(page, "More options");
+  await capture("wishlist-menu");
+  await pressButton(page, "New list");
+  await expect(page.getByLabel("List name")).toBeVisible();
+  await capture("wishlist-new-list");
+});
+
+test("wishlist archive", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "sample", path });
+  await pressButton(page, /^Received/);
+  await capture("wishlist-received");
+  await pressButton(page, "Restore Linen apron");
+  await capture("wishlist-received-empty");
+});
+
+test("wishlist sharing", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "sample", path });
+  await pressButton(page, "Share");
+  await capture("wishlist-share");
+  await pressButton(page, /Preview/);
+  await expect(page.getByText("Sam's wishlist")).toBeVisible();
+  await capture("wishlist-preview");
+});
+
+test("wishlist shared offline", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "wishlist-private", path });
+  await expect(page.getByText("Only you can see this")).toBeVisible();
+  await capture("wishlist-private");
+  await page.evaluate(() => keepdearControls.services.network.setOnline(false));
+  await pressButton(page, "Share");
+  await capture("wishlist-share-offline");
+});
+
+test("wishlist link import", async ({ page, openApp, capture }) => {
+  await page.route("https://lamps.example/**", (route) =>
+    route.fulfill({
+      status: route.request().url() === LAMP_URL ? 200 : 403,
+      headers: { "Access-Control-Allow-Origin": "*" },
+    }),
+  );
+  await openApp({ scenario: "sample", path });
+  await expect(page.getByText("6 wishes")).toBeVisible();
+  await page.evaluate((url) => {
+    keepdearControls.server?.seedProduct(url, {
+      title: "Oak desk lamp",
+      price: 8900,
+      currency: "EUR",
+    });
+    keepdearControls.services.shareIntent.receiveShare({ text: url, title: null });
+  }, LAMP_URL);
+  await expect(page.getByText("Filled in from")).toBeVisible();
+  await capture("link-share");
+  await page.getByRole("tab", { name: "Gift idea" }).click();
+  await capture("link-share-idea");
+  await pressButton(page, "Save to ideas for Mum");
+
+  await pressButton(page, "Add a wish");
+  await page.getByLabel("Wish", { exact: true }).fill("Brass lamp https://lamps.example/brass");
+  await expect(page.getByText("Couldn't read")).toBeVisible();
+  await capture("link-failed");
+});
