@@ -1,9 +1,11 @@
 import { networkTransport } from "@keepdear/api";
-import { Button, DesignSystemProvider, useSheet } from "@keepdear/design-system";
+import { Button, useSheet } from "@keepdear/design-system";
 import { createFakeServices } from "@keepdear/dev/services/createFakeServices";
-import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { enterText, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { z } from "zod";
 import { ServicesProvider } from "../services/ServicesContext";
+import { AppearanceProvider } from "../shell/AppearanceProvider";
 import {
   FormMoneyField,
   FormPartialDateField,
@@ -18,20 +20,6 @@ import {
   useMoneyInput,
   useSchemaForm,
 } from ".";
-
-const LABELS = {
-  back: "Back",
-  cancel: "Cancel",
-  clear: "Clear",
-  close: "Close",
-  discard: "Discard",
-  discardTitle: "Discard your changes?",
-  keepEditing: "Keep editing",
-  loading: "Loading",
-  noResults: "No results",
-  search: "Search",
-  undo: "Undo",
-};
 
 const schema = z.object({
   title: titleSchema,
@@ -78,31 +66,23 @@ function OpenButton(props: GiftSheetProps) {
   return <Button label="Open" onPress={() => openSheet(() => <GiftSheet {...props} />)} />;
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function typeText(label: string, text: string) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function openForm(gift?: GiftSheetProps["gift"]) {
   const onSubmit = jest.fn();
   const locale = { languageTag: "de-DE", currencyCode: "EUR" };
   const services = createFakeServices({ transport: networkTransport, locale });
   await render(
     <ServicesProvider services={services}>
-      <DesignSystemProvider colorScheme="light" labels={LABELS}>
+      <AppearanceProvider>
         <OpenButton gift={gift} onSubmit={onSubmit} />
-      </DesignSystemProvider>
+      </AppearanceProvider>
     </ServicesProvider>,
   );
-  await pressButton("Open");
+  await pressControl("Open");
   return { onSubmit, services };
 }
 
 async function submitAndGetValues(onSubmit: jest.Mock) {
-  await pressButton("Save");
+  await pressControl("Save");
   await waitFor(() => expect(onSubmit).toHaveBeenCalled());
   const [values, changes] = onSubmit.mock.calls[0];
   return { values, changes };
@@ -112,7 +92,7 @@ const LAMP = { title: "Lamp", price: 4590 };
 
 it("shows an error beside an invalid field and submits nothing", async () => {
   const { onSubmit } = await openForm();
-  await pressButton("Save");
+  await pressControl("Save");
   expect(await screen.findByText("Fill this in to continue.")).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 });
@@ -121,59 +101,59 @@ it("shows a stored price in the locale's notation and saves it unchanged", async
   const { onSubmit } = await openForm(LAMP);
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("45,90");
   await fireEvent(screen.getByLabelText("Price"), "focus");
-  await typeText("Title", "Desk lamp");
+  await enterText("Title", "Desk lamp");
   const { values } = await submitAndGetValues(onSubmit);
   expect(values.price).toEqual({ amount: 4590, currency: "EUR" });
 });
 
 it("reports only the edited fields as changes", async () => {
   const { onSubmit } = await openForm(LAMP);
-  await typeText("Price", "50");
-  await typeText("Price", "45,90");
-  await typeText("Title", " Desk lamp ");
+  await enterText("Price", "50");
+  await enterText("Price", "45,90");
+  await enterText("Title", " Desk lamp ");
   expect((await submitAndGetValues(onSubmit)).changes).toEqual({ title: "Desk lamp" });
 });
 
 it("closes an unchanged form without submitting it", async () => {
   const { onSubmit } = await openForm(LAMP);
-  await pressButton("Save");
+  await pressControl("Save");
   expect(await screen.findByRole("button", { name: "Open" })).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
 it("asks before discarding typed text", async () => {
   await openForm();
-  await typeText("Title", "Lamp");
-  await pressButton("Close");
+  await enterText("Title", "Lamp");
+  await pressControl("Close");
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
 it("keeps the text when saving fails", async () => {
   const { onSubmit } = await openForm();
   onSubmit.mockRejectedValue(new Error("Storage is full"));
-  await typeText("Title", "Lamp");
-  await pressButton("Save");
+  await enterText("Title", "Lamp");
+  await pressControl("Save");
   expect(await screen.findByRole("alert")).toBeOnTheScreen();
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Lamp");
 });
 
 it("clears all but the kept fields for another entry", async () => {
   await openForm();
-  await typeText("Title", "Lamp");
+  await enterText("Title", "Lamp");
   await fireEvent.press(screen.getByRole("tab", { name: "Large" }));
-  await pressButton("Save and add another");
+  await pressControl("Save and add another");
   await waitFor(() => expect(screen.getByLabelText("Title")).toHaveDisplayValue(""));
   expect(screen.getByRole("tab", { name: "Large" })).toBeSelected();
 });
 
 it("starts the next amount in the currency that was last used", async () => {
   await openForm();
-  await typeText("Title", "Lamp");
-  await typeText("Price", "20");
-  await pressButton("Currency, EUR");
-  await typeText("Search all currencies", "zloty");
+  await enterText("Title", "Lamp");
+  await enterText("Price", "20");
+  await pressControl("Currency, EUR");
+  await enterText("Search all currencies", "zloty");
   await fireEvent.press(screen.getByRole("radio", { name: /PLN/ }));
-  await pressButton("Save and add another");
+  await pressControl("Save and add another");
   await waitFor(() => expect(screen.getByLabelText("Price")).toHaveDisplayValue(""));
   expect(screen.getByRole("button", { name: "Currency, PLN" })).toBeOnTheScreen();
 });
@@ -181,19 +161,26 @@ it("starts the next amount in the currency that was last used", async () => {
 it("pastes only the link of the clipboard's text", async () => {
   const { services } = await openForm();
   await services.clipboard.setText("Look at this https://shop.example/lamp?size=m");
-  await pressButton("Paste link");
+  await pressControl("Paste link");
   expect(await screen.findByDisplayValue("https://shop.example/lamp?size=m")).toBeOnTheScreen();
 });
 
 it("stores a date without its year in the placeholder year", async () => {
   const { onSubmit } = await openForm(LAMP);
-  await fireEvent(screen.getByLabelText("I don't know the year"), "valueChange", true);
+  await setSwitch("I don't know the year", true);
   const { changes } = await submitAndGetValues(onSubmit);
   expect(changes).toEqual({ day: { date: "2000-01-19", yearKnown: false } });
 });
 
 it("clears an optional date", async () => {
   const { onSubmit } = await openForm(LAMP);
-  await pressButton("Clear, Day");
+  await pressControl("Clear, Day");
   expect((await submitAndGetValues(onSubmit)).values.day.date).toBeNull();
+});
+
+it("takes the date from the picker", async () => {
+  const { onSubmit } = await openForm(LAMP);
+  await pressControl(/^Day, /);
+  await fireEvent.changeText(screen.getByTestId("date-picker"), "2027-03-08");
+  expect((await submitAndGetValues(onSubmit)).values.day.date).toBe("2027-03-08");
 });

@@ -13,26 +13,29 @@ import {
   FormUrlField,
   noteSchema,
   optionalMoneySchema,
+  optionalTitleSchema,
   optionalUrlSchema,
-  titleSchema,
   useMoneyInput,
   useSchemaForm,
 } from "../../forms";
 import { getDisplayHost } from "../../lib/links";
 import { useServices } from "../../services/ServicesContext";
 import { useWriter } from "../../sync/hooks";
+import { applyFallbackTitle, LinkImportStatus, useLinkImport } from "../link-import";
 import { PersonField } from "../people/PersonField";
 import { useIsOwnRow, visibilitySchema } from "../sharing";
 import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
 
-const schema = z.object({
-  title: titleSchema,
-  personId: z.string().nullable(),
-  price: optionalMoneySchema,
-  url: optionalUrlSchema,
-  note: noteSchema,
-  visibility: visibilitySchema,
-});
+const schema = z
+  .object({
+    title: optionalTitleSchema,
+    personId: z.string().nullable(),
+    price: optionalMoneySchema,
+    url: optionalUrlSchema,
+    note: noteSchema,
+    visibility: visibilitySchema,
+  })
+  .transform(applyFallbackTitle);
 
 type IdeaValues = z.output<typeof schema>;
 
@@ -61,6 +64,7 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
     visibility: idea?.visibility ?? "private",
   });
   const { control } = form;
+  const linkImport = useLinkImport(form);
   const personId = useWatch({ control, name: "personId" });
   const forcedVisibility = useForcedVisibility(personId);
 
@@ -73,7 +77,8 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
       ...forcedVisibility,
     };
     if (idea) writer.updateRow("gift-ideas", idea.id, patch);
-    else writer.createRow("gift-ideas", { ...patch, title: values.title });
+    const { id } = idea ?? writer.createRow("gift-ideas", { ...patch, title: values.title });
+    linkImport.completeRow("gift-ideas", id, values);
   }
 
   function deleteIdea({ id, title }: Row<"gift-ideas">): void {
@@ -89,12 +94,14 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
       onSubmit={saveIdea}
       onDelete={idea && isOwnIdea ? () => deleteIdea(idea) : undefined}
     >
+      <LinkImportStatus lookup={linkImport.lookup} />
       <FormTextField
         control={control}
         name="title"
         label={t("gifts.ideas.titleField")}
         autoFocus={!idea}
         submitsOnReturn
+        {...linkImport.titleFieldProps}
       />
       <PersonField
         control={control}
@@ -103,7 +110,12 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
         noPersonLabel={t("gifts.noPerson")}
       />
       <FormMoneyField control={control} name="price" label={t("gifts.price")} />
-      <FormUrlField control={control} name="url" label={t("gifts.ideas.link")} />
+      <FormUrlField
+        control={control}
+        name="url"
+        label={t("gifts.ideas.link")}
+        {...linkImport.urlFieldProps}
+      />
       {idea?.url && <OpenLinkButton url={idea.url} />}
       <FormTextField control={control} name="note" label={t("gifts.ideas.note")} multiline />
       <GiftVisibilityField control={control} name="visibility" row={idea} personId={personId} />

@@ -1,5 +1,4 @@
 import {
-  Avatar,
   Button,
   getHueForId,
   IconTile,
@@ -14,8 +13,10 @@ import Gift from "lucide-react-native/icons/gift";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { compareText, matchesQuery } from "../../lib/text";
+import { matchesQuery } from "../../lib/text";
 import { useIsFirstLoad, useRows } from "../../sync/hooks";
+import { PersonAvatar } from "../people/PersonAvatar";
+import { usePeople } from "../people/usePeople";
 
 const MAX_PERSON_COUNT = 12;
 
@@ -35,7 +36,7 @@ type DestinationListProps = {
 export function DestinationList({ kind, onSelect }: DestinationListProps): ReactElement {
   const { t } = useTranslation();
   const wishlists = useRows("wishlists");
-  const people = useRows("people").filter((person) => !person.isProfile);
+  const people = usePeople();
   const [query, setQuery] = useState("");
   if (useIsFirstLoad()) return <SkeletonRows rowCount={2} />;
 
@@ -69,9 +70,7 @@ export function DestinationList({ kind, onSelect }: DestinationListProps): React
 
   const closestPeople = people
     .filter((person) => matchesQuery(person.name, query))
-    .sort(
-      (first, second) => second.closeness - first.closeness || compareText(first.name, second.name),
-    )
+    .sort((first, second) => second.closeness - first.closeness)
     .slice(0, MAX_PERSON_COUNT);
   return (
     <Stack gap="sm">
@@ -94,11 +93,11 @@ export function DestinationList({ kind, onSelect }: DestinationListProps): React
               name: t("linkImport.share.destinations.ideaBank"),
             },
           )}
-        {closestPeople.map(({ id, name }) =>
-          renderRow(id, name, <Avatar name={name} hue={getHueForId(id)} />, {
+        {closestPeople.map((person) =>
+          renderRow(person.id, person.name, <PersonAvatar person={person} />, {
             kind,
-            personId: id,
-            name: t(`linkImport.share.destinations.${kind}`, { name }),
+            personId: person.id,
+            name: t(`linkImport.share.destinations.${kind}`, { name: person.name }),
           }),
         )}
       </RowGroup>

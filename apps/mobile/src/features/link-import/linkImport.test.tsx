@@ -129,6 +129,15 @@ describe("a link in the wish form", () => {
   });
 });
 
+test("a link pasted into the gift idea form fills in the idea", async () => {
+  const app = await renderApp({ path: "/ideas", seed: seedShop });
+  await pressControl(/^Add/);
+  await enterText("Link", LAMP_URL);
+  await pressControl("Save");
+
+  await waitFor(() => expect(app.server.listRows("gift-ideas")).toMatchObject([LAMP]));
+});
+
 describe("a late result", () => {
   async function saveBeforeResult() {
     const app = await openWishForm();

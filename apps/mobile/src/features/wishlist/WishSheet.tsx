@@ -18,9 +18,7 @@ import {
 } from "../../forms";
 import type { LinkInText } from "../../lib/links";
 import { useRows, useWriter } from "../../sync/hooks";
-import { LinkImportStatus } from "../link-import/LinkImportStatus";
-import { applyFallbackTitle } from "../link-import/productFields";
-import { useLinkImport } from "../link-import/useLinkImport";
+import { applyFallbackTitle, LinkImportStatus, useLinkImport } from "../link-import";
 import { useCreateWishlist } from "./useWishlists";
 import { DEFAULT_PRIORITY, getPriorityName, type Wish } from "./wishes";
 
