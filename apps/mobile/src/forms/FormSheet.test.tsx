@@ -1,7 +1,7 @@
 import { networkTransport } from "@keepdear/api";
 import { Button, useSheet } from "@keepdear/design-system";
 import { createFakeServices } from "@keepdear/dev/services/createFakeServices";
-import { enterText, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
+import { fillField, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { z } from "zod";
 import { ServicesProvider } from "../services/ServicesContext";
@@ -101,16 +101,16 @@ it("shows a stored price in the locale's notation and saves it unchanged", async
   const { onSubmit } = await openForm(LAMP);
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("45,90");
   await fireEvent(screen.getByLabelText("Price"), "focus");
-  await enterText("Title", "Desk lamp");
+  await fillField("Title", "Desk lamp");
   const { values } = await submitAndGetValues(onSubmit);
   expect(values.price).toEqual({ amount: 4590, currency: "EUR" });
 });
 
 it("reports only the edited fields as changes", async () => {
   const { onSubmit } = await openForm(LAMP);
-  await enterText("Price", "50");
-  await enterText("Price", "45,90");
-  await enterText("Title", " Desk lamp ");
+  await fillField("Price", "50");
+  await fillField("Price", "45,90");
+  await fillField("Title", " Desk lamp ");
   expect((await submitAndGetValues(onSubmit)).changes).toEqual({ title: "Desk lamp" });
 });
 
@@ -123,7 +123,7 @@ it("closes an unchanged form without submitting it", async () => {
 
 it("asks before discarding typed text", async () => {
   await openForm();
-  await enterText("Title", "Lamp");
+  await fillField("Title", "Lamp");
   await pressControl("Close");
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ it("asks before discarding typed text", async () => {
 it("keeps the text when saving fails", async () => {
   const { onSubmit } = await openForm();
   onSubmit.mockRejectedValue(new Error("Storage is full"));
-  await enterText("Title", "Lamp");
+  await fillField("Title", "Lamp");
   await pressControl("Save");
   expect(await screen.findByRole("alert")).toBeOnTheScreen();
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Lamp");
@@ -139,7 +139,7 @@ it("keeps the text when saving fails", async () => {
 
 it("clears all but the kept fields for another entry", async () => {
   await openForm();
-  await enterText("Title", "Lamp");
+  await fillField("Title", "Lamp");
   await fireEvent.press(screen.getByRole("tab", { name: "Large" }));
   await pressControl("Save and add another");
   await waitFor(() => expect(screen.getByLabelText("Title")).toHaveDisplayValue(""));
@@ -148,10 +148,10 @@ it("clears all but the kept fields for another entry", async () => {
 
 it("starts the next amount in the currency that was last used", async () => {
   await openForm();
-  await enterText("Title", "Lamp");
-  await enterText("Price", "20");
+  await fillField("Title", "Lamp");
+  await fillField("Price", "20");
   await pressControl("Currency, EUR");
-  await enterText("Search all currencies", "zloty");
+  await fillField("Search all currencies", "zloty");
   await fireEvent.press(screen.getByRole("radio", { name: /PLN/ }));
   await pressControl("Save and add another");
   await waitFor(() => expect(screen.getByLabelText("Price")).toHaveDisplayValue(""));

@@ -1,4 +1,4 @@
-import { enterText, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
 import { screen, waitFor } from "@testing-library/react-native";
 
@@ -6,13 +6,13 @@ const NEW_EMAIL = "nina@example.com";
 const APPLE_CREDENTIAL = { identityToken: "token", nonce: "nonce", displayName: "Nina" };
 
 async function requestCode(email = NEW_EMAIL): Promise<void> {
-  await enterText("Email", email);
+  await fillField("Email", email);
   await pressControl("Continue");
 }
 
 async function enterSentCode(app: RenderedApp<unknown>, email = NEW_EMAIL): Promise<void> {
   await screen.findByText("Check your email");
-  await enterText("Sign-in code", app.server.getSignInCode(email));
+  await fillField("Sign-in code", app.server.getSignInCode(email));
 }
 
 function findHomeTab(): Promise<unknown> {
@@ -23,7 +23,7 @@ test("a new user enters an email, the code and a name, and reaches Home", async 
   const app = await renderApp({ isSignedIn: false });
   await requestCode(" Nina@Example.com ");
   await enterSentCode(app);
-  await enterText("Your name", "Nina");
+  await fillField("Your name", "Nina");
   await pressControl("Get started");
 
   expect(await findHomeTab()).toBeOnTheScreen();
@@ -74,7 +74,7 @@ test("a wrong code is explained and cleared", async () => {
   await requestCode();
   await screen.findByText("Check your email");
   const wrongCode = app.server.getSignInCode(NEW_EMAIL) === "000000" ? "111111" : "000000";
-  await enterText("Sign-in code", wrongCode);
+  await fillField("Sign-in code", wrongCode);
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/wrong or has expired/);
   expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");

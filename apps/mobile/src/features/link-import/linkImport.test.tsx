@@ -1,7 +1,7 @@
 import type { SeedContext } from "@keepdear/dev/seedContext";
 import type { FakeServices } from "@keepdear/dev/services/createFakeServices";
 import type { FakePage } from "@keepdear/dev/services/fakePageDownloader";
-import { enterText, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
@@ -38,7 +38,7 @@ function waitForStoredWish({ server }: RenderedApp<unknown>, fields: object): Pr
 describe("a link in the wish form", () => {
   test("fills in the title, price and currency", async () => {
     const app = await openWishForm();
-    await enterText("Wish", LAMP_URL);
+    await fillField("Wish", LAMP_URL);
     await screen.findByDisplayValue("Oak lamp");
     await pressControl("Save");
 
@@ -56,7 +56,7 @@ describe("a link in the wish form", () => {
   test("takes the pasted text around it as the fallback title", async () => {
     const app = await openWishForm();
     app.server.seedProduct(LAMP_URL, {});
-    await enterText("Wish", `Oak desk lamp, 40 cm ${LAMP_URL}`);
+    await fillField("Wish", `Oak desk lamp, 40 cm ${LAMP_URL}`);
     await screen.findByText("Couldn't read sho.example");
     await pressControl("Save");
 
@@ -67,7 +67,7 @@ describe("a link in the wish form", () => {
     const app = await openWishForm();
     const url = "https://shop.example/coat?size=m";
     app.services.pageDownloader.setPage(url, { ...PAGE, finalUrl: LAMP_URL });
-    await enterText("Link", url);
+    await fillField("Link", url);
     await screen.findByDisplayValue("Oak lamp");
     await pressControl("Save");
 
@@ -77,9 +77,9 @@ describe("a link in the wish form", () => {
   test("is kept for manual entry when the shop answers 403", async () => {
     const app = await openWishForm();
     app.services.pageDownloader.setPage(LAMP_URL, { ...PAGE, status: 403 });
-    await enterText("Wish", LAMP_URL);
+    await fillField("Wish", LAMP_URL);
     await screen.findByText(/Link kept/);
-    await enterText("Wish", "Lamp");
+    await fillField("Wish", "Lamp");
     await pressControl("Save");
 
     await waitForStoredWish(app, { title: "Lamp", url: LAMP_URL, price: null });
@@ -88,9 +88,9 @@ describe("a link in the wish form", () => {
   test("does not replace text typed while the page loads", async () => {
     const app = await openWishForm();
     const finishDownload = delayPage(app);
-    await enterText("Link", LAMP_URL);
-    await enterText("Wish", "Reading lamp");
-    await enterText("Price", "30");
+    await fillField("Link", LAMP_URL);
+    await fillField("Wish", "Reading lamp");
+    await fillField("Price", "30");
     await finishDownload();
     await screen.findByText("Filled in from sho.example");
     await pressControl("Save");
@@ -100,8 +100,8 @@ describe("a link in the wish form", () => {
 
   test("does not replace a title that it is pasted after", async () => {
     await openWishForm();
-    await enterText("Wish", "Reading lamp ");
-    await enterText("Wish", `Reading lamp ${LAMP_URL}`);
+    await fillField("Wish", "Reading lamp ");
+    await fillField("Wish", `Reading lamp ${LAMP_URL}`);
     await screen.findByDisplayValue("34.50");
 
     expect(screen.getByLabelText("Wish")).toHaveDisplayValue("Reading lamp");
@@ -109,9 +109,9 @@ describe("a link in the wish form", () => {
 
   test("does not keep the price of a link that it replaces", async () => {
     await openWishForm();
-    await enterText("Link", LAMP_URL);
+    await fillField("Link", LAMP_URL);
     await screen.findByDisplayValue("34.50");
-    await enterText("Link", "https://unreachable.example/brass-lamp");
+    await fillField("Link", "https://unreachable.example/brass-lamp");
     await screen.findByText(/Link kept/);
 
     expect(screen.getByLabelText("Price")).toHaveDisplayValue("");
@@ -119,9 +119,9 @@ describe("a link in the wish form", () => {
 
   test("does not bring back a price that the user removed", async () => {
     const app = await openWishForm();
-    await enterText("Wish", LAMP_URL);
+    await fillField("Wish", LAMP_URL);
     await screen.findByDisplayValue("34.50");
-    await enterText("Price", "");
+    await fillField("Price", "");
     await pressControl("Save");
     await advanceTimers(1000);
 
@@ -132,7 +132,7 @@ describe("a link in the wish form", () => {
 test("a link pasted into the gift idea form fills in the idea", async () => {
   const app = await renderApp({ path: "/ideas", seed: seedShop });
   await pressControl(/^Add/);
-  await enterText("Link", LAMP_URL);
+  await fillField("Link", LAMP_URL);
   await pressControl("Save");
 
   await waitFor(() => expect(app.server.listRows("gift-ideas")).toMatchObject([LAMP]));
@@ -142,7 +142,7 @@ describe("a late result", () => {
   async function saveBeforeResult() {
     const app = await openWishForm();
     const finishDownload = delayPage(app);
-    await enterText("Wish", LAMP_URL);
+    await fillField("Wish", LAMP_URL);
     await pressControl("Save");
     await waitForStoredWish(app, { title: "sho.example", url: LAMP_URL });
     return { app, finishDownload };
@@ -159,7 +159,7 @@ describe("a late result", () => {
     const { app, finishDownload } = await saveBeforeResult();
     await pressControl(/^sho\.example/);
     await pressControl("Edit");
-    await enterText("Wish", "Reading lamp");
+    await fillField("Wish", "Reading lamp");
     await pressControl("Save");
     await finishDownload();
 
@@ -169,7 +169,7 @@ describe("a late result", () => {
   test("arrives on reconnecting for a link saved offline", async () => {
     const app = await openWishForm();
     await act(async () => app.services.network.setOnline(false));
-    await enterText("Wish", LAMP_URL);
+    await fillField("Wish", LAMP_URL);
     await screen.findByText("You're offline");
     await pressControl("Save");
     await screen.findByText("1 wish");
@@ -181,7 +181,7 @@ describe("a late result", () => {
   test("can be requested again from the wish's menu", async () => {
     const app = await openWishForm();
     const restoreServer = app.server.failRequests("network", { path: "/v1/product-extractions" });
-    await enterText("Wish", LAMP_URL);
+    await fillField("Wish", LAMP_URL);
     await pressControl("Save");
     await pressControl(/^sho\.example/);
     restoreServer();
@@ -233,10 +233,10 @@ describe("a share from another app", () => {
     const app = await shareText(LAMP_URL, { isSignedIn: false });
     await app.restart();
     const { email } = app.session.user;
-    await enterText("Email", email);
+    await fillField("Email", email);
     await pressControl("Continue");
     await screen.findByText("Check your email");
-    await enterText("Sign-in code", app.server.getSignInCode(email));
+    await fillField("Sign-in code", app.server.getSignInCode(email));
 
     expect(await screen.findByDisplayValue("Oak lamp")).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { seedWishlist } from "@keepdear/dev/sample/seedWishlist";
-import { enterText, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
+import { fillField, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
 import { screen, waitFor } from "@testing-library/react-native";
 
@@ -22,12 +22,12 @@ describe("wishes", () => {
   test("the first wish creates a private list and is stored with every field", async () => {
     const app = await renderApp({ path: "/wishlist" });
     await pressControl("Add a wish");
-    await enterText("Wish", "Teapot");
-    await enterText("Link", "shop.example/teapot");
-    await enterText("Price", "19.99");
+    await fillField("Wish", "Teapot");
+    await fillField("Link", "shop.example/teapot");
+    await fillField("Price", "19.99");
     await pressControl("Would love", "radio");
     await setSwitch("Can be split", true);
-    await enterText("Note", "Cast iron");
+    await fillField("Note", "Cast iron");
     await pressControl("Save");
 
     await screen.findByText("Only you can see this");
@@ -47,10 +47,10 @@ describe("wishes", () => {
   test("wishes added in a row go to one new list", async () => {
     await renderApp({ path: "/wishlist" });
     await pressControl("Add a wish");
-    await enterText("Wish", "Teapot");
+    await fillField("Wish", "Teapot");
     await pressControl("Save and add another");
     await waitFor(() => expect(screen.getByLabelText("Wish")).toHaveDisplayValue(""));
-    await enterText("Wish", "Cups");
+    await fillField("Wish", "Cups");
     await pressControl("Save");
 
     expect(await screen.findByText("2 wishes")).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe("wishes", () => {
   test("clearing the price removes it and keeps the other fields", async () => {
     const app = await renderSampleList();
     await chooseWishAction("Merino jumper", "Edit");
-    await enterText("Price", "");
+    await fillField("Price", "");
     await pressControl("Save");
 
     await waitFor(() =>
@@ -144,7 +144,7 @@ describe("lists", () => {
   async function createList(title: string): Promise<void> {
     await pressControl("Switch list");
     await pressControl("New list");
-    await enterText("List name", title);
+    await fillField("List name", title);
     await pressControl("Create list");
     await screen.findByText("0 wishes");
   }
@@ -183,7 +183,7 @@ describe("lists", () => {
     await screen.findByText("6 wishes");
     await pressControl("More options");
     await pressControl("Rename list");
-    await enterText("List name", "Turning 30");
+    await fillField("List name", "Turning 30");
     await pressControl("Save");
 
     expect(await screen.findByRole("heading", { name: "Turning 30" })).toBeOnTheScreen();
