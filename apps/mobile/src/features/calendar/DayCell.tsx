@@ -18,8 +18,8 @@ import { PersonAvatar } from "../people/PersonAvatar";
 import { getEventHue } from "./EventMark";
 import type { Occurrence } from "./occurrences";
 
-const CIRCLE_SIZE = 38;
-const FACE_SIZE = 32;
+const CIRCLE_SIZE = 40;
+const FACE_SIZE = 34;
 const MAX_DOT_COUNT = 3;
 /** Two digits at this scale still fit in the circle. */
 const MAX_FONT_SCALE = 1.4;
@@ -34,7 +34,7 @@ type DayCellProps = {
 /** A day's number with a dot per date, or the face of a person whose date it is. */
 export function DayCell({ date, occurrences, isSelected, onPress }: DayCellProps): ReactElement {
   const { t } = useTranslation();
-  const { hues } = useTheme();
+  const { colors, hues } = useTheme();
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const isToday = date === useToday();
@@ -49,6 +49,10 @@ export function DayCell({ date, occurrences, isSelected, onPress }: DayCellProps
     formatDate(date, "weekdayDayMonth"),
     ...occurrences.map(({ event }) => event.title),
   ];
+
+  // The dots of a numbered day sit inside its circle, so that they never read as the next week's.
+  const getDotColor = ({ event }: Occurrence): string =>
+    isSelected && !picturedPerson ? colors.onAccent : hues[getEventHue(event)].foreground;
 
   return (
     <Touchable
@@ -70,16 +74,16 @@ export function DayCell({ date, occurrences, isSelected, onPress }: DayCellProps
           </Text>
         )}
       </View>
-      <View style={styles.marks}>
+      <View style={[styles.marks, !picturedPerson && styles.insetMarks]}>
         {picturedPerson && (
           <Text variant="micro" maxFontSizeMultiplier={1}>
             {day}
           </Text>
         )}
-        {occurrences.slice(picturedPerson ? 1 : 0, MAX_DOT_COUNT).map(({ event }) => (
+        {occurrences.slice(picturedPerson ? 1 : 0, MAX_DOT_COUNT).map((occurrence) => (
           <View
-            key={event.id}
-            style={[styles.dot, { backgroundColor: hues[getEventHue(event)].foreground }]}
+            key={occurrence.event.id}
+            style={[styles.dot, { backgroundColor: getDotColor(occurrence) }]}
           />
         ))}
       </View>
@@ -99,6 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   today: { borderWidth: 1.5, borderColor: colors.outline },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   strongNumber: { fontFamily: fonts.semibold },
-  marks: { height: 13, flexDirection: "row", alignItems: "center", gap: 3 },
-  dot: { width: 6, height: 6, borderRadius: radii.pill },
+  marks: { height: 12, flexDirection: "row", alignItems: "center", gap: 3 },
+  insetMarks: { top: -13, gap: 2 },
+  dot: { width: 5, height: 5, borderRadius: radii.pill },
 }));

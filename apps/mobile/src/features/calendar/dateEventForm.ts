@@ -52,12 +52,19 @@ export function createDateEventSchema({
   today,
   event,
 }: FormContext): z.ZodType<DateEventValues, DateEventInput> {
-  return fieldsSchema.transform((values, context) => {
+  const getTitle = (values: DateEventValues): string =>
+    values.title || getDefaultTitle(tables.people, values) || "";
+  const titledSchema = fieldsSchema.refine((values) => getTitle(values) !== "", {
+    path: ["title"],
+    error: () => i18n.t("forms.errors.required"),
+    // Also runs when another field is invalid, so that both errors show at once.
+    when: () => true,
+  });
+
+  return titledSchema.transform((values, context) => {
     const addIssue = (field: keyof DateEventValues, message: string): void =>
       context.addIssue({ code: "custom", path: [field], message });
 
-    const title = values.title || getDefaultTitle(tables.people, values) || "";
-    if (title === "") addIssue("title", i18n.t("forms.errors.required"));
     if (!values.repeatsYearly && !values.date.yearKnown) {
       addIssue("date", i18n.t("calendar.form.errors.yearRequired"));
     }
@@ -77,7 +84,7 @@ export function createDateEventSchema({
     const date = isComingBirthday
       ? { date: setYear(values.date.date, UNKNOWN_YEAR), yearKnown: false }
       : values.date;
-    return { ...values, title, date };
+    return { ...values, title: getTitle(values), date };
   });
 }
 

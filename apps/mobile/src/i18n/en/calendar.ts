@@ -91,7 +91,7 @@ export const calendar = {
     plans: "Plans",
     addPlan: "Add a plan",
     noPlans: "A table to book, a cake to bake? Add it here.",
-    gifts: "Gifts",
+    gifts: "Promised gifts",
     addGift: "Promise a gift",
     noGifts: "Gifts you promise for this date are listed here.",
     boughtCount: "{{boughtCount}} of {{giftCount}} bought",

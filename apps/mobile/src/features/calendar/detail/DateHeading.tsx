@@ -1,7 +1,8 @@
-import { Inline, PageHeading, Stack, Text, Touchable } from "@keepdear/design-system";
+import { Inline, PageHeading, Stack, spacing, Text, Touchable } from "@keepdear/design-system";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { getDateParts } from "../../../lib/calendarDate";
 import { joinDetails } from "../../../lib/text";
 import { useFormatters } from "../../../lib/useFormatters";
@@ -29,7 +30,7 @@ export function DateHeading({ event, date }: Occurrence): ReactElement {
   const mark = <EventMark event={event} size={MARK_SIZE} />;
 
   const overline = (
-    <Inline justify="space-between" gap="md">
+    <Inline gap="md" style={date === today && styles.todayLine}>
       {date === today && <Confetti />}
       <Stack isFlexible>
         <DateCountdown date={date} size="large" />
@@ -69,3 +70,6 @@ export function DateHeading({ event, date }: Occurrence): ReactElement {
     />
   );
 }
+
+// A word has descenders, which a numeral's line leaves no room for.
+const styles = StyleSheet.create({ todayLine: { marginBottom: spacing.md } });
