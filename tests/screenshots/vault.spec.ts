@@ -48,7 +48,7 @@ test("a refused unlock, then unreachable storage", async ({ page, openApp, captu
 
 test("an empty vault and its first document", async ({ page, openApp, capture }) => {
   await openApp({ ...launchOptions, scenario: "empty" });
-  await expect(page.getByText("Keep your important papers close")).toBeVisible();
+  await expect(page.getByText("A safe place for your papers")).toBeVisible();
   await capture("vault-empty");
 
   await pressButton(page, "Add your first document");

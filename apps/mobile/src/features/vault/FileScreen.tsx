@@ -58,7 +58,8 @@ function FilePage({ document, file }: { document: VaultDocument; file: VaultFile
         ) : (
           <ZoomableImage
             source={decryptedFile.displayUri}
-            alt={file.name}
+            accessible
+            accessibilityLabel={file.name}
             cachePolicy="none"
             onError={showWithoutPreview}
           />

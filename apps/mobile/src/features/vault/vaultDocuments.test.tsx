@@ -143,7 +143,7 @@ describe("a saved document", () => {
     await pressButton("Delete document");
     await pressButton("Delete");
 
-    expect(await screen.findByText("Keep your important papers close")).toBeVisible();
+    expect(await screen.findByText("A safe place for your papers")).toBeVisible();
     expect(await services.files.listAllUris()).toEqual([]);
   });
 
@@ -193,6 +193,6 @@ describe("damage", () => {
     await screen.findByText(/no longer has the key/);
     await pressButton("Delete");
 
-    expect(await screen.findByText("Keep your important papers close")).toBeVisible();
+    expect(await screen.findByText("A safe place for your papers")).toBeVisible();
   });
 });

@@ -5,7 +5,7 @@ export const vault = {
   locked: {
     biometrics: {
       title: "Your vault is locked",
-      message: "It locks when you leave the app, and after 2 minutes without a touch.",
+      message: "It locks when you leave the app, and after two minutes without a touch.",
       action: "Unlock",
     },
     passcode: {
@@ -26,9 +26,9 @@ export const vault = {
     message: "Your phone's storage couldn't be reached. Your documents haven't been changed.",
   },
   empty: {
-    title: "Keep your important papers close",
+    title: "A safe place for your papers",
     message:
-      "Passports, policies and contracts, encrypted and only on this phone. They are never uploaded or backed up, so keep the originals.",
+      "Passports, policies and contracts are encrypted and stay on this phone only. Nothing is uploaded or backed up, so keep the originals too.",
     action: "Add your first document",
   },
   count_one: "1 document",
@@ -47,6 +47,7 @@ export const vault = {
     expired: "Expired",
     valid: "Valid until",
   },
+  fileCount_zero: "No files",
   fileCount_one: "1 file",
   fileCount_other: "{{count}} files",
   kilobytes: "{{size, number}} KB",
@@ -68,7 +69,7 @@ export const vault = {
     photoName: "Photo {{number}}.jpg",
     removeFile: "Remove {{name}}",
     cameraDenied: "Keepdear isn't allowed to use the camera.",
-    tooLarge: "Not added: {{names}}. A file can be up to {{limit}} MB.",
+    tooLarge: "Not added: {{names}}. A file can be up to {{limit}}\u00a0MB.",
     importFailed: "That couldn't be added. Check that your phone has free space, then try again.",
   },
   deleteDocument: {

@@ -4,7 +4,7 @@ import type { LifecycleState } from "../../../services/lifecycle";
 import type { Services } from "../../../services/services";
 import type { Unsubscribe } from "../../../services/subscription";
 
-export const INACTIVITY_TIMEOUT_MS = 2 * 60_000;
+const INACTIVITY_TIMEOUT_MS = 2 * 60_000;
 
 export type LockState = {
   status: "locked" | "authenticating" | "unlocked";
