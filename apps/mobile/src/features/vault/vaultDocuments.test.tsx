@@ -95,7 +95,7 @@ describe("adding", () => {
 
     await pressButton("Save");
 
-    expect(await screen.findByText(/That didn't save/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("Flat lease")).toBeOnTheScreen();
   });
 
@@ -105,8 +105,12 @@ describe("adding", () => {
 
     await pressButton("Close");
     await pressButton("Discard");
+    await waitFor(() =>
+      expect(screen.queryByLabelText("Title", { includeHiddenElements: true })).toBeNull(),
+    );
+    await advanceTimers(0);
 
-    await waitFor(async () => expect(await app.services.files.listAllUris()).toEqual([]));
+    expect(await app.services.files.listAllUris()).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { addVaultDocument, createPdf } from "@keepdear/dev/sample/vaultDocuments";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import type { AuthenticationResult, DeviceSecurity } from "../../services/biometrics";
 
 const TWO_MINUTES_MS = 120_000;
@@ -114,8 +114,9 @@ test("locking removes the decrypted copy of an open file", async () => {
   expect(await listTemporaryUris(app)).toHaveLength(1);
 
   await act(() => app.services.lifecycle.setState("background"));
+  await advanceTimers(0);
 
-  await waitFor(async () => expect(await listTemporaryUris(app)).toEqual([]));
+  expect(await listTemporaryUris(app)).toEqual([]);
 });
 
 test("a launch removes the temporary files that a crash has left", async () => {
