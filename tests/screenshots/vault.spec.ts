@@ -1,6 +1,9 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/playwright/screenshotFixtures";
 
+/** Chromium renders a PDF in a process of its own, which gives no signal when it is done. */
+const PDF_RENDER_DURATION_MS = 4000;
+
 const launchOptions = { path: "/vault", now: "2027-01-10T10:00:00Z" };
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -87,6 +90,7 @@ test("documents and their files", async ({ page, openApp, capture }) => {
   await pressButton(page, "Back");
 
   await pressButton(page, /Renewal receipt/);
+  await page.waitForTimeout(PDF_RENDER_DURATION_MS);
   await capture("vault-pdf");
   await pressButton(page, "Back");
 
