@@ -51,6 +51,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first test of a file also compiles the screens that it loads.
   testTimeout: 120_000,
+  // React Native test environments accumulate in a worker, which would reach the heap limit.
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     { ...nodeProject, displayName: "unit", roots: SOURCE_ROOTS },
     createNativeProject("ios"),

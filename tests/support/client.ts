@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { Agent } from "node:http";
 import type { Transport } from "@keepdear/api";
 import axios, { type AxiosInstance, type AxiosResponse } from "axios";
 import { createForwardingHeaders } from "./network";
@@ -25,6 +26,8 @@ export function createHttpClient(server: TestServer, accessToken?: string): Axio
   return axios.create({
     baseURL: server.url,
     adapter: server.transport.httpAdapter,
+    // A reused connection can be one that the server is closing as idle.
+    httpAgent: new Agent({ keepAlive: false }),
     proxy: false,
     validateStatus: null,
     headers: {

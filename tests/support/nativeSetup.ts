@@ -13,3 +13,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// gluestack's entry point imports three deprecated React Native components that the app never uses.
+const GLUESTACK_DEPRECATION = /^(InputAccessoryView|SafeAreaView|ImageBackground) .*deprecated/;
+const logWarning = console.warn;
+console.warn = (message, ...rest) => {
+  if (!GLUESTACK_DEPRECATION.test(String(message))) logWarning(message, ...rest);
+};

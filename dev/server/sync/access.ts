@@ -17,14 +17,17 @@ export function getReferenceId(fields: object, { field }: Reference): string | n
   return Reflect.get(fields, field) ?? null;
 }
 
+export function listParentReferences(resource: ResourceName): Reference[] {
+  return listReferences(resource).filter(({ onDelete }) => onDelete === "erase");
+}
+
 /** The row that this one follows: it decides the owner and the visibility. */
 export function findParent(
   state: ServerState,
   resource: ResourceName,
   fields: object,
 ): StoredRow | undefined {
-  return listReferences(resource)
-    .filter(({ onDelete }) => onDelete === "erase")
+  return listParentReferences(resource)
     .map((reference) => state.rows.get(getReferenceId(fields, reference) ?? ""))
     .find(Boolean);
 }

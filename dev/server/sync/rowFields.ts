@@ -1,4 +1,4 @@
-import { ACCESS_FIELDS, ROW_DEFAULTS, type Row } from "@keepdear/api";
+import { ACCESS_FIELDS, type Reference, ROW_DEFAULTS, type Row } from "@keepdear/api";
 import { parseInput, throwError } from "../errors";
 import type { ServerState } from "../state";
 import {
@@ -6,7 +6,6 @@ import {
   getReferenceId,
   getShareToken,
   listHiddenReferences,
-  listReferences,
   type RowAddress,
 } from "./access";
 import { ROW_SCHEMAS } from "./rowSchemas";
@@ -41,6 +40,8 @@ export function parseFields(
 
 /** The fields of `body` that withdraw access to `row`. They apply even when the write is stale. */
 export function pickRestrictions(row: Row, body: Fields): Fields {
+  // A goal's task has no visibility of its own.
+  if (body.goalId || Reflect.get(row, "goalId")) return {};
   return Object.fromEntries(
     Object.entries(RESTRICTIVE_VALUES).filter(
       ([name, value]) => name in row && body[name] === value,
@@ -48,18 +49,23 @@ export function pickRestrictions(row: Row, body: Fields): Fields {
   );
 }
 
-/** Checks the references, keeps those that the author cannot see, and clears those to deleted rows. */
-export function resolveReferences(state: ServerState, address: RowAddress, fields: Fields): Fields {
-  const { userId, resource, id } = address;
+/** Checks `references`, keeps those that the author cannot see, and clears those to deleted rows. */
+export function resolveReferences(
+  state: ServerState,
+  { userId, id }: RowAddress,
+  fields: Fields,
+  references: Reference[],
+): Fields {
   const existing = state.rows.get(id);
   const hiddenReferences = existing ? listHiddenReferences(state, userId, existing) : [];
   const resolved: Fields = {};
-  for (const reference of listReferences(resource)) {
+  for (const reference of references) {
     const { field, target, onDelete } = reference;
     const targetId = getReferenceId(fields, reference);
+    const storedId = getReferenceId(existing?.row ?? {}, reference);
     const isReplacedByOwner = targetId !== null && existing?.row.ownerId === userId;
-    if (existing && hiddenReferences.includes(reference) && !isReplacedByOwner) {
-      resolved[field] = getReferenceId(existing.row, reference);
+    if (targetId === storedId || (hiddenReferences.includes(reference) && !isReplacedByOwner)) {
+      resolved[field] = storedId;
     } else if (targetId && !findWritableRow(state, { userId, resource: target, id: targetId })) {
       if (!state.tombstones.has(targetId)) throwError(404, "not_found", field);
       if (onDelete === "erase") throwError(410, "row_deleted", field);

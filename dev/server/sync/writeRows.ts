@@ -3,7 +3,14 @@ import { z } from "zod";
 import { parseInput, throwError, throwNotFound } from "../errors";
 import { idSchema, timestampSchema } from "../fieldSchemas";
 import type { ServerState, StoredRow } from "../state";
-import { findParent, findWritableRow, projectRow, type RowAddress } from "./access";
+import {
+  findParent,
+  findWritableRow,
+  listParentReferences,
+  listReferences,
+  projectRow,
+  type RowAddress,
+} from "./access";
 import { applyResourceRules } from "./resourceRules";
 import { type Fields, parseFields, pickRestrictions, resolveReferences } from "./rowFields";
 import { storeChanges } from "./storeChanges";
@@ -64,11 +71,15 @@ export function deleteRow(state: ServerState, address: RowAddress, timestamp: un
 
 function buildRow(state: ServerState, address: RowAddress, fields: Fields): Row {
   const { userId, resource, id } = address;
-  const content = { ...fields, ...resolveReferences(state, address, fields) };
-  const existingOwnerId = state.rows.get(id)?.row.ownerId;
-  const ownerId = findParent(state, resource, content)?.row.ownerId ?? existingOwnerId ?? userId;
+  resolveReferences(state, address, fields, listParentReferences(resource));
+  const existingOwnerId = (state.rows.get(id)?.row ?? state.tombstones.get(id))?.ownerId;
+  const ownerId = findParent(state, resource, fields)?.row.ownerId ?? existingOwnerId ?? userId;
   const requiredOwnerId = resource === "preference-shares" ? userId : existingOwnerId;
   if (requiredOwnerId && ownerId !== requiredOwnerId) throwError(403, "owner_only");
+  const content = {
+    ...fields,
+    ...resolveReferences(state, address, fields, listReferences(resource)),
+  };
   // `fields` has passed the resource's schema and holds the timestamps.
   const stored = { resource, row: { ...content, id, ownerId } } as StoredRow;
   return applyResourceRules(state, userId, stored);
