@@ -1,4 +1,5 @@
 import { usePendingShare } from "../features/link-import/incomingShares";
+import { usePhotoUploads } from "../features/photos";
 import { useReminderScheduling } from "../features/reminders";
 import { useVaultDeletion } from "../features/vault/useVaultDeletion";
 import { useRefusalToasts } from "./useRefusalToasts";
@@ -6,6 +7,7 @@ import { useRefusalToasts } from "./useRefusalToasts";
 /** Runs each feature's background work for as long as a user is signed in. */
 export function AccountTasks(): null {
   useRefusalToasts();
+  usePhotoUploads();
   useReminderScheduling();
   usePendingShare();
   useVaultDeletion();

@@ -41,6 +41,8 @@ function MarkFrame({ hue, size, photo, label, borderRadius, children }: MarkFram
         <Image
           source={photo}
           alt=""
+          // A disk cache would keep a copy of a photo after its file is removed.
+          cachePolicy="memory"
           recyclingKey={photo.uri}
           transition={durationsMs.fast}
           style={StyleSheet.absoluteFill}

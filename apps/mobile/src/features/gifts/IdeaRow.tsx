@@ -9,6 +9,7 @@ import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRow, useRowsBy, useWriter } from "../../sync/hooks";
+import { useParentPhoto } from "../photos";
 import { useSharedMark } from "../sharing";
 import { createPromise, getPromiseFields } from "./giftWrites";
 import { useIdeaSheet } from "./IdeaSheet";
@@ -28,6 +29,7 @@ export function IdeaRow({ idea, showsPerson = false, occasion }: IdeaRowProps): 
   const openIdeaSheet = useIdeaSheet();
   const person = useRow("people", idea.personId);
   const sharedMark = useSharedMark(idea);
+  const photo = useParentPhoto("giftIdeaId", idea.id);
   const isOpen = idea.status === "idea";
   return (
     <Row
@@ -39,7 +41,7 @@ export function IdeaRow({ idea, showsPerson = false, occasion }: IdeaRowProps): 
         idea.url ? getDisplayHost(idea.url) : idea.note,
         sharedMark,
       )}
-      leading={<IconTile icon={Lightbulb} hue="amber" />}
+      leading={<IconTile icon={Lightbulb} hue="amber" photo={photo} />}
       trailingControl={isOpen && <PromiseButton idea={idea} occasion={occasion} />}
       onPress={() => openIdeaSheet({ idea })}
     />

@@ -13,6 +13,7 @@ import { home } from "./home";
 import { linkImport } from "./linkImport";
 import { more } from "./more";
 import { people } from "./people";
+import { photos } from "./photos";
 import { preferences } from "./preferences";
 import { reminders } from "./reminders";
 import { search } from "./search";
@@ -40,6 +41,7 @@ export const en = {
   linkImport,
   more,
   people,
+  photos,
   preferences,
   reminders,
   search,
