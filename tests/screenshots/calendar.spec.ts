@@ -64,7 +64,12 @@ test("a couple's Home and calendar", async ({ page, openApp, capture }) => {
 
 test("a date with a budget", async ({ page, openApp, capture }) => {
   await openApp({ scenario: "sample", path: "/calendar", now });
-  for (let monthIndex = 0; monthIndex < 5; monthIndex += 1) {
+  await page.getByRole("button", { name: /^Sunday,? 17 January/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(20, 300, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByRole("heading", { name: "February 2027" })).toBeVisible();
+  for (let monthIndex = 0; monthIndex < 4; monthIndex += 1) {
     await page.getByRole("button", { name: "Next month" }).click();
   }
   await capture("calendar-other-month");

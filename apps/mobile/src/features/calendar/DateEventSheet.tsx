@@ -85,8 +85,13 @@ function DateEventSheet({ event, personId, date, onDeleted }: DateEventSheetProp
   const nextAge = type === "birthday" && repeatsYearly ? getNextAge(selectedDate, today) : null;
 
   function saveEvent(values: DateEventValues, changes: Partial<DateEventValues>): void {
-    if (event) updateDateEvent(account, event.id, toRowPatch(changes));
-    else createDateEvent(account, toRowFields(values));
+    if (!event) {
+      createDateEvent(account, toRowFields(values));
+      return;
+    }
+    const keepsDefaultTitle = values.title === getDefaultTitle(tables.people, event);
+    const title = changes.personId && keepsDefaultTitle ? defaultTitle : changes.title;
+    updateDateEvent(account, event.id, toRowPatch({ ...changes, title }));
   }
 
   function handleDelete(): void {

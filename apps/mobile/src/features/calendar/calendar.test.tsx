@@ -87,6 +87,22 @@ test("an empty form shows the errors of both the title and the date", async () =
   expect(screen.getByText(i18n.t("forms.errors.date"))).toBeOnTheScreen();
 });
 
+test("a birthday that moves to another person takes its title and date along", async () => {
+  const { server } = await renderApp({
+    seed: seedSampleAccount,
+    path: ({ mum }) => `/dates/${mum.birthdayEventId}`,
+  });
+  await press("Edit date");
+
+  await press(/^Person,/);
+  await press("Gran", "radio");
+  await save();
+
+  expect(screen.getByRole("heading", { name: "Gran turns 60" })).toBeOnTheScreen();
+  const birthdays = server.listRows("people").map(({ name, birthday }) => [name, birthday]);
+  expect(Object.fromEntries(birthdays)).toMatchObject({ Mum: null, Gran: "1967-01-19" });
+});
+
 test("a second birthday for one person is refused", async () => {
   await renderApp({ path: "/calendar", seed: seedSampleAccount });
   await fillNewDate("", "1990-01-11");

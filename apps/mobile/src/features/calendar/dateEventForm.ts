@@ -11,11 +11,9 @@ import { type CalendarDate, setYear, UNKNOWN_YEAR } from "../../lib/calendarDate
 import type { Tables } from "../../sync/tables";
 import { visibilitySchema } from "../sharing";
 import { getBirthdayTitle, isBirthdayEvent, listBirthdayEvents } from "./birthdays";
-import type { DateEvent } from "./occurrences";
+import { type DateEvent, MAX_REMINDER_DAYS } from "./occurrences";
 
 export const EVENT_TYPES = ["birthday", "anniversary", "tradition", "other"] as const;
-
-const MAX_REMINDER_DAYS = 90;
 
 const fieldsSchema = z.object({
   title: optionalTitleSchema,

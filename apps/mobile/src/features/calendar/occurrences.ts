@@ -8,6 +8,8 @@ import {
 } from "../../lib/calendarDate";
 import { compareText } from "../../lib/text";
 
+export const MAX_REMINDER_DAYS = 90;
+
 export type DateEvent = Row<"date-events">;
 
 /** The fields of a date event that decide when it occurs. */

@@ -91,6 +91,14 @@ describe("with 50 dates created in random order", () => {
     expect(await listDates()).toEqual(reminderDates.slice(0, 64));
   });
 
+  test("the early reminder of a distant date is among them", async () => {
+    const { writer, listDates } = await launchPhoneWithDates();
+
+    writer.createRow("date-events", { ...PARTY, date: "2027-04-15", reminderDays: 90 });
+
+    expect((await listDates())[0]).toBe("2027-01-15");
+  });
+
   test("only the last one asks the user to open the app", async () => {
     const reminders = await (await launchPhoneWithDates()).listReminders();
 

@@ -14,22 +14,27 @@ import {
 } from "../../services/push";
 import { listRows } from "../../sync/selectors";
 import type { Tables } from "../../sync/tables";
-import { listOccurrencesBetween } from "../calendar/occurrences";
+import { listOccurrencesBetween, MAX_REMINDER_DAYS } from "../calendar/occurrences";
 import { describeOccurrence } from "../calendar/occurrenceText";
 import { getReminderInstant } from "./reminderTime";
 
-/** Yearly dates are planned this far ahead, so they still remind if the app stays closed. */
-const HORIZON_MONTHS = 60;
+/**
+ * The planned period widens through these until the device is full, so a large calendar is not
+ * expanded for years on every edit, and a small one still reminds if the app stays closed.
+ */
+const HORIZONS_IN_MONTHS = [2, 12, 60];
 
 export const REMINDER_RESOURCES = ["date-events", "people", "promises", "tasks"] as const;
 
-export type PlanInput = {
+type PlanInput = {
   tables: Pick<Tables, (typeof REMINDER_RESOURCES)[number]>;
   userId: string;
   now: Date;
   timeZone: string;
   locale: string;
 };
+
+type Period = { start: CalendarDate; end: CalendarDate };
 
 /** `describe` is deferred, because most candidates do not fit and formatting is slow. */
 type Candidate = { rowId: string; date: CalendarDate; describe(): Omit<Reminder, "id"> };
@@ -39,13 +44,11 @@ export function planReminders(input: PlanInput): ScheduledReminder[] {
   const { now, timeZone } = input;
   const today = getDateInTimeZone(now, timeZone);
   const firstDate = getReminderInstant(today, timeZone) > now ? today : addDays(today, 1);
-  const candidates = [
-    ...listEventCandidates(input, firstDate),
-    ...listPromiseCandidates(input),
-    ...listTaskCandidates(input),
-  ]
-    .filter(({ date }) => date >= firstDate)
-    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+  let candidates: Candidate[] = [];
+  for (const monthCount of HORIZONS_IN_MONTHS) {
+    candidates = listCandidates(input, { start: firstDate, end: addMonths(firstDate, monthCount) });
+    if (candidates.length > MAX_SCHEDULED_REMINDERS) break;
+  }
 
   return candidates.slice(0, MAX_SCHEDULED_REMINDERS).map(({ rowId, date, describe }, index) => {
     const { title, body, path } = describe();
@@ -60,10 +63,20 @@ export function planReminders(input: PlanInput): ScheduledReminder[] {
   });
 }
 
-function listEventCandidates({ tables, locale }: PlanInput, firstDate: CalendarDate): Candidate[] {
+function listCandidates(input: PlanInput, period: Period): Candidate[] {
+  return [
+    ...listEventCandidates(input, period),
+    ...listPromiseCandidates(input),
+    ...listTaskCandidates(input),
+  ]
+    .filter(({ date }) => date >= period.start && date <= period.end)
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+}
+
+function listEventCandidates({ tables, locale }: PlanInput, { start, end }: Period): Candidate[] {
   const events = listRows(tables["date-events"]);
-  const lastDate = addMonths(firstDate, HORIZON_MONTHS);
-  return listOccurrencesBetween(events, firstDate, lastDate).flatMap(({ event, date }) =>
+  const lastDate = addDays(end, MAX_REMINDER_DAYS);
+  return listOccurrencesBetween(events, start, lastDate).flatMap(({ event, date }) =>
     [...new Set([event.reminderDays, 0])].map((leadDays) => ({
       rowId: event.id,
       date: addDays(date, -leadDays),
