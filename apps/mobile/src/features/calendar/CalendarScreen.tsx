@@ -1,5 +1,7 @@
 import {
+  Button,
   EmptyView,
+  Inline,
   ListPage,
   SegmentedTabs,
   Stack,
@@ -8,7 +10,6 @@ import {
   TitleBar,
 } from "@keepdear/design-system";
 import Cake from "lucide-react-native/icons/cake";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -62,12 +63,6 @@ export function CalendarScreen(): ReactElement {
     <TitleBar
       title={formatDate(monthStart, "monthYear")}
       actions={[
-        monthStart !== currentMonthStart && {
-          icon: CalendarClock,
-          tone: "accent",
-          label: t("calendar.month.goToToday"),
-          onPress: () => showMonth(null),
-        },
         { icon: ChevronLeft, label: t("calendar.month.previous"), onPress: () => moveByMonths(-1) },
         { icon: ChevronRight, label: t("calendar.month.next"), onPress: () => moveByMonths(1) },
       ]}
@@ -88,12 +83,25 @@ export function CalendarScreen(): ReactElement {
       header={
         <>
           <NotificationsOffBanner />
-          <SegmentedTabs
-            label={t("calendar.views.label")}
-            options={VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
+          <Inline gap="sm">
+            <Stack isFlexible>
+              <SegmentedTabs
+                label={t("calendar.views.label")}
+                options={VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+            </Stack>
+            {isMonthView && monthStart !== currentMonthStart && (
+              <Button
+                variant="tinted"
+                size="small"
+                label={t("formats.today")}
+                accessibilityLabel={t("calendar.month.goToToday")}
+                onPress={() => showMonth(null)}
+              />
+            )}
+          </Inline>
           {isMonthView && (
             <MonthGrid
               monthStart={monthStart}

@@ -1,4 +1,4 @@
-import { Divider, HeroCard, Icon, Inline, Stack, spacing, Text } from "@keepdear/design-system";
+import { Divider, HeroCard, Icon, Inline, spacing, Text } from "@keepdear/design-system";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Gift from "lucide-react-native/icons/gift";
@@ -10,8 +10,7 @@ import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useReplica, useRow } from "../../sync/hooks";
-import { Confetti } from "../calendar/Confetti";
-import { DateCountdown } from "../calendar/DateCountdown";
+import { CountdownLine } from "../calendar/CountdownLine";
 import { EventMark } from "../calendar/EventMark";
 import { getLastTime, listOccurrenceRecords, listOpenIdeas } from "../calendar/occurrenceRecords";
 import type { Occurrence } from "../calendar/occurrences";
@@ -22,19 +21,16 @@ const MARK_SIZE = 56;
 
 export function NextDateCard({ event, date }: Occurrence): ReactElement {
   const { formatDate } = useFormatters();
-  const today = useToday();
   const sharedMark = useSharedMark(event);
   const person = useRow("people", event.personId);
   const { title, ageDetail } = describeOccurrence({ event, date }, person);
   return (
     <HeroCard onPress={() => router.push(`/dates/${event.id}`)}>
-      <Inline gap="md" style={styles.countdownLine}>
-        {date === today && <Confetti />}
-        <Stack isFlexible>
-          <DateCountdown date={date} size="medium" />
-        </Stack>
-        <EventMark event={event} size={MARK_SIZE} />
-      </Inline>
+      <CountdownLine
+        date={date}
+        size="medium"
+        mark={<EventMark event={event} size={MARK_SIZE} />}
+      />
       <Text variant="headline" numberOfLines={3}>
         {title}
       </Text>
@@ -79,7 +75,6 @@ function PreparationLine({ event, date }: Occurrence): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  countdownLine: { marginTop: 2, marginBottom: 2 },
   details: { marginTop: 2, marginBottom: spacing.md },
   preparation: { marginTop: spacing.md },
   preparationText: { columnGap: spacing.md },

@@ -1,8 +1,7 @@
-import { Inline, PageHeading, Stack, spacing, Text, Touchable } from "@keepdear/design-system";
+import { PageHeading, Text, Touchable } from "@keepdear/design-system";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { getDateParts } from "../../../lib/calendarDate";
 import { joinDetails } from "../../../lib/text";
 import { useFormatters } from "../../../lib/useFormatters";
@@ -10,8 +9,7 @@ import { useToday } from "../../../lib/useToday";
 import { usePartner } from "../../../session/hooks";
 import { useRow } from "../../../sync/hooks";
 import { useSharedMark } from "../../sharing";
-import { Confetti } from "../Confetti";
-import { DateCountdown } from "../DateCountdown";
+import { CountdownLine } from "../CountdownLine";
 import { EventMark } from "../EventMark";
 import type { Occurrence } from "../occurrences";
 import { describeOccurrence } from "../occurrenceText";
@@ -29,23 +27,13 @@ export function DateHeading({ event, date }: Occurrence): ReactElement {
   const isCurrentYear = getDateParts(date).year === getDateParts(today).year;
   const mark = <EventMark event={event} size={MARK_SIZE} />;
 
-  const overline = (
-    <Inline gap="md" style={date === today && styles.todayLine}>
-      {date === today && <Confetti />}
-      <Stack isFlexible>
-        <DateCountdown date={date} size="large" />
-      </Stack>
-      {person ? (
-        <Touchable
-          aria-label={t("calendar.detail.openPerson", { name: person.name })}
-          onPress={() => router.push(`/people/${person.id}`)}
-        >
-          {mark}
-        </Touchable>
-      ) : (
-        mark
-      )}
-    </Inline>
+  const linkedMark = person && (
+    <Touchable
+      aria-label={t("calendar.detail.openPerson", { name: person.name })}
+      onPress={() => router.push(`/people/${person.id}`)}
+    >
+      {mark}
+    </Touchable>
   );
   const schedule = joinDetails(
     formatDate(date, isCurrentYear ? "weekdayDayMonth" : "full"),
@@ -59,7 +47,7 @@ export function DateHeading({ event, date }: Occurrence): ReactElement {
 
   return (
     <PageHeading
-      overline={overline}
+      overline={<CountdownLine date={date} size="large" mark={linkedMark ?? mark} />}
       title={title}
       subtitle={
         <>
@@ -70,6 +58,3 @@ export function DateHeading({ event, date }: Occurrence): ReactElement {
     />
   );
 }
-
-// A word has descenders, which a numeral's line leaves no room for.
-const styles = StyleSheet.create({ todayLine: { marginBottom: spacing.md } });
