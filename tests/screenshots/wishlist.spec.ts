@@ -12,6 +12,7 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 for (const [scenario, text] of [
   ["empty", "make your day"],
+  ["wishlist-photos", "6 wishes"],
   ["wishlist-long", "Enamelled"],
   ["wishlist-loading", "Wishlist"],
   ["wishlist-unreachable", "Try again"],

@@ -23,6 +23,7 @@ import { useServices } from "../../services/ServicesContext";
 import { useWriter } from "../../sync/hooks";
 import { applyFallbackTitle, LinkImportStatus, useLinkImport } from "../link-import";
 import { PersonField } from "../people/PersonField";
+import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
 import { useIsOwnRow, visibilitySchema } from "../sharing";
 import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
 
@@ -33,6 +34,7 @@ const schema = z
     price: optionalMoneySchema,
     url: optionalUrlSchema,
     note: noteSchema,
+    photo: photoChoiceSchema,
     visibility: visibilitySchema,
   })
   .transform(applyFallbackTitle);
@@ -55,12 +57,14 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
   const writer = useWriter();
   const writeWithUndo = useUndoableWrite();
   const isOwnIdea = useIsOwnRow(idea);
+  const savePhoto = useSavePhoto();
   const form = useSchemaForm(schema, {
     title: idea?.title ?? "",
     personId: idea ? idea.personId : presetPersonId,
     price: useMoneyInput(idea?.price, idea?.currency),
     url: idea?.url ?? "",
     note: idea?.note ?? "",
+    photo: "keep",
     visibility: idea?.visibility ?? "private",
   });
   const { control } = form;
@@ -68,8 +72,8 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
   const personId = useWatch({ control, name: "personId" });
   const forcedVisibility = useForcedVisibility(personId);
 
-  function saveIdea(values: IdeaValues, changes: Partial<IdeaValues>): void {
-    const { price, ...fields } = idea ? changes : values;
+  async function saveIdea(values: IdeaValues, changes: Partial<IdeaValues>): Promise<void> {
+    const { price, photo = "keep", ...fields } = idea ? changes : values;
     const patch = {
       ...fields,
       price: price?.amount,
@@ -79,6 +83,7 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
     if (idea) writer.updateRow("gift-ideas", idea.id, patch);
     const { id } = idea ?? writer.createRow("gift-ideas", { ...patch, title: values.title });
     linkImport.completeRow("gift-ideas", id, values);
+    await savePhoto({ field: "giftIdeaId", id }, photo);
   }
 
   function deleteIdea({ id, title }: Row<"gift-ideas">): void {
@@ -117,6 +122,7 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
         {...linkImport.urlFieldProps}
       />
       {idea?.url && <OpenLinkButton url={idea.url} />}
+      <FormPhotoField control={control} name="photo" parentField="giftIdeaId" row={idea} />
       <FormTextField control={control} name="note" label={t("gifts.ideas.note")} multiline />
       <GiftVisibilityField control={control} name="visibility" row={idea} personId={personId} />
     </FormSheet>

@@ -1,5 +1,6 @@
 import type { SeedContext } from "@keepdear/dev/seedContext";
 import type { FakeServices } from "@keepdear/dev/services/createFakeServices";
+import { SAMPLE_IMAGE } from "@keepdear/dev/services/fakeImages";
 import type { FakePage } from "@keepdear/dev/services/fakePageDownloader";
 import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
@@ -136,6 +137,50 @@ test("a link pasted into the gift idea form fills in the idea", async () => {
   await pressControl("Save");
 
   await waitFor(() => expect(app.server.listRows("gift-ideas")).toMatchObject([LAMP]));
+});
+
+describe("the product's photo", () => {
+  const IMAGE_URL = "https://sho.example/lamp.jpg";
+
+  async function pasteLinkWithImage(body: FakePage["body"]) {
+    const app = await openWishForm();
+    app.server.seedProduct(LAMP_URL, { ...LAMP, imageUrl: IMAGE_URL });
+    app.services.pageDownloader.setPage(IMAGE_URL, { body });
+    await fillField("Wish", LAMP_URL);
+    return app;
+  }
+
+  test("is uploaded for the saved wish", async () => {
+    const app = await pasteLinkWithImage(SAMPLE_IMAGE.bytes);
+    await pressControl("Save");
+
+    await waitFor(() =>
+      expect(app.server.listRows("photos")).toMatchObject([
+        { wishItemId: app.server.listRows("wish-items")[0]?.id, uploaded: true },
+      ]),
+    );
+  });
+
+  test("does not replace the user's own photo", async () => {
+    const app = await pasteLinkWithImage(SAMPLE_IMAGE.bytes);
+    app.services.images.setSelection([{ ...SAMPLE_IMAGE, width: 300 }]);
+    await pressControl(/Add a photo/);
+    await pressControl(/^Choose/);
+    await screen.findByRole("button", { name: /Change.*photo/ });
+    await pressControl("Save");
+    await advanceTimers(1000);
+
+    expect(app.server.listRows("photos")).toMatchObject([{ width: 300 }]);
+  });
+
+  test("is left out when it cannot be decoded", async () => {
+    const app = await pasteLinkWithImage("<html>Not found</html>");
+    await pressControl("Save");
+    await waitForStoredWish(app, LAMP);
+    await advanceTimers(1000);
+
+    expect(app.server.listRows("photos")).toEqual([]);
+  });
 });
 
 describe("a late result", () => {

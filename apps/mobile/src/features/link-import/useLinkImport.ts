@@ -3,12 +3,16 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { SetValueConfig } from "react-hook-form";
 import { createMoneyInput, type MoneyInput } from "../../forms";
 import { type LinkInText, normalizeUrl } from "../../lib/links";
+import type { PhotoChoice } from "../photos/photoChoice";
 import type { Product } from "./fetchProduct";
 import { getProductPatch, limitTitle } from "./productFields";
 import { useProductQueryOptions } from "./useProductQueryOptions";
 import { type LinkedResource, useRowCompletion } from "./useRowCompletion";
 
 type LinkValues = { title: string; url: string; price: MoneyInput };
+
+/** The submitted title, and the value of the form's photo field if it has one. */
+type SavedValues = { title: string; photo?: PhotoChoice };
 
 /** The part of a `SchemaForm` with `title`, `url` and `price` fields that the import uses. */
 type LinkForm = {
@@ -24,7 +28,7 @@ export type LinkImport = {
   titleFieldProps: { onPasteLink(link: LinkInText): void };
   urlFieldProps: { onPasteLink(link: LinkInText): void; onBlur(): void };
   /** Call after saving. It adds the photo, and a late title and price, to the saved row. */
-  completeRow(resource: LinkedResource, id: string, values: { title: string }): void;
+  completeRow(resource: LinkedResource, id: string, values: SavedValues): void;
 };
 
 /** Fills a form from its link, without changing anything that the user typed. */
@@ -99,11 +103,12 @@ export function useLinkImport(form: LinkForm, initialLink?: LinkInText | null): 
     lookup: request && { url: request.url, query },
     titleFieldProps: { onPasteLink: importLinkFromTitle },
     urlFieldProps: { onPasteLink: importLink, onBlur: importTypedLink },
-    completeRow(resource, id, { title }) {
+    completeRow(resource, id, { title, photo = "keep" }) {
       const url = getNewUrl();
       const fallbackTitle = isTitleReplaceable() ? title : null;
       const isPriceRemoved = filled.current.priceText !== "" && form.getValues().price.text === "";
-      if (url) void completeSavedRow({ resource, id, url, fallbackTitle, isPriceRemoved });
+      const userEdits = { isPriceRemoved, isPhotoChosen: photo !== "keep" };
+      if (url) void completeSavedRow({ resource, id, url, fallbackTitle, ...userEdits });
       filled.current = { title: "", priceText: "" };
       setRequest(null);
     },

@@ -2,7 +2,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import type { NetworkService } from "../../services/network";
 import { useServices } from "../../services/ServicesContext";
 import { useAccount } from "../../session/SessionContext";
-import type { Product } from "./fetchProduct";
+import { listRowsBy } from "../../sync/selectors";
+import { usePhotoLibrary } from "../photos";
+import { fetchProductImage, type Product } from "./fetchProduct";
 import { getProductPatch, hasDetails } from "./productFields";
 import { useProductQueryOptions } from "./useProductQueryOptions";
 
@@ -16,6 +18,8 @@ type RowCompletion = {
   fallbackTitle: string | null;
   /** The user saw the product's price and removed it, so it is not filled in again. */
   isPriceRemoved?: boolean;
+  /** The user picked or removed a photo, so the product's is not added. */
+  isPhotoChosen?: boolean;
 };
 
 function waitUntilOnline(network: NetworkService): Promise<void> {
@@ -36,6 +40,7 @@ export function useRowCompletion(): (completion: RowCompletion) => Promise<boole
   const services = useServices();
   const { replica, writer } = useAccount();
   const queryClient = useQueryClient();
+  const photoLibrary = usePhotoLibrary();
   const getQueryOptions = useProductQueryOptions();
 
   function fillRow(product: Product, completion: RowCompletion): void {
@@ -55,11 +60,29 @@ export function useRowCompletion(): (completion: RowCompletion) => Promise<boole
     writer.updateRow(resource, id, getProductPatch(product, { isTitleReplaceable, hasPrice }));
   }
 
+  async function addPhoto(imageUrl: string, { resource, id, url }: RowCompletion): Promise<void> {
+    if (resource === "preferences") return;
+    const field = resource === "wish-items" ? "wishItemId" : "giftIdeaId";
+    const needsPhoto = (): boolean => {
+      const tables = replica.getTables();
+      return (
+        tables[resource].get(id)?.url === url && listRowsBy(tables.photos, field, id).length === 0
+      );
+    };
+    if (!needsPhoto()) return;
+    const image = await fetchProductImage(imageUrl, services);
+    if (needsPhoto()) await photoLibrary.addPhoto({ field, id }, image);
+    else await services.files.remove(image.uri);
+  }
+
   return async (completion) => {
     await waitUntilOnline(services.network);
     try {
       const product = await queryClient.fetchQuery(getQueryOptions(completion.url));
       fillRow(product, completion);
+      // A photo that cannot be downloaded or decoded leaves the row complete without one.
+      if (product.imageUrl && !completion.isPhotoChosen)
+        addPhoto(product.imageUrl, completion).catch(() => {});
       return hasDetails(product);
     } catch {
       return false;

@@ -19,6 +19,7 @@ import {
 import type { LinkInText } from "../../lib/links";
 import { useRows, useWriter } from "../../sync/hooks";
 import { applyFallbackTitle, LinkImportStatus, useLinkImport } from "../link-import";
+import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
 import { useCreateWishlist } from "./useWishlists";
 import { DEFAULT_PRIORITY, getPriorityName, type Wish } from "./wishes";
 
@@ -30,6 +31,7 @@ const schema = z
     priority: z.number(),
     splittable: z.boolean(),
     note: noteSchema,
+    photo: photoChoiceSchema,
   })
   .transform(applyFallbackTitle);
 
@@ -49,6 +51,7 @@ export function WishSheet({ wish, wishlistId, link }: WishSheetProps): ReactElem
   const writer = useWriter();
   const [firstWishlist] = useRows("wishlists");
   const createWishlist = useCreateWishlist();
+  const savePhoto = useSavePhoto();
   const form = useSchemaForm(schema, {
     title: wish?.title ?? "",
     url: wish?.url ?? "",
@@ -56,13 +59,14 @@ export function WishSheet({ wish, wishlistId, link }: WishSheetProps): ReactElem
     priority: wish?.priority ?? DEFAULT_PRIORITY,
     splittable: wish?.splittable ?? false,
     note: wish?.note ?? "",
+    photo: "keep",
   });
   const { control } = form;
   const linkImport = useLinkImport(form, link);
   const [price, isSplittable] = useWatch({ control, name: ["price", "splittable"] });
   const lacksPrice = isSplittable && price.text.trim() === "";
 
-  async function createWish({ price, ...fields }: WishValues): Promise<Wish> {
+  async function createWish({ price, photo: _photo, ...fields }: WishValues): Promise<Wish> {
     return writer.createRow("wish-items", {
       ...fields,
       wishlistId: wishlistId ?? (firstWishlist ?? (await createWishlist())).id,
@@ -73,11 +77,16 @@ export function WishSheet({ wish, wishlistId, link }: WishSheetProps): ReactElem
 
   async function saveWish(values: WishValues, changes: Partial<WishValues>): Promise<void> {
     if (wish) {
-      const patch = { ...changes, price: changes.price?.amount, currency: changes.price?.currency };
-      writer.updateRow("wish-items", wish.id, patch);
+      const { price, photo: _photo, ...fields } = changes;
+      writer.updateRow("wish-items", wish.id, {
+        ...fields,
+        price: price?.amount,
+        currency: price?.currency,
+      });
     }
     const { id } = wish ?? (await createWish(values));
     linkImport.completeRow("wish-items", id, values);
+    await savePhoto({ field: "wishItemId", id }, values.photo);
   }
 
   return (
@@ -105,6 +114,7 @@ export function WishSheet({ wish, wishlistId, link }: WishSheetProps): ReactElem
         {...linkImport.urlFieldProps}
       />
       <FormMoneyField control={control} name="price" label={t("wishlist.wish.priceLabel")} />
+      <FormPhotoField control={control} name="photo" parentField="wishItemId" row={wish} />
       <FormRatingField
         control={control}
         name="priority"

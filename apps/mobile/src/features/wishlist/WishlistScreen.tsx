@@ -1,4 +1,13 @@
-import { EmptyView, Icon, ListPage, Row, Stack, TitleBar, useSheet } from "@keepdear/design-system";
+import {
+  EmptyView,
+  Icon,
+  ListPage,
+  Row,
+  Stack,
+  TitleBar,
+  useIsLargeText,
+  useSheet,
+} from "@keepdear/design-system";
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -9,14 +18,15 @@ import PackageCheck from "lucide-react-native/icons/package-check";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { SyncBanner } from "../../components/SyncBanner";
-import { useIsFirstLoad, usePullToRefresh, useRowsBy } from "../../sync/hooks";
+import { useIsFirstLoad, usePullToRefresh, useRowsBy, useTable } from "../../sync/hooks";
 import { ListPickerSheet } from "./ListPickerSheet";
 import { SharingCard } from "./SharingCard";
 import { useListActions } from "./useListActions";
 import { useSelectedWishlist } from "./useWishlists";
 import { useWishMenu } from "./useWishMenu";
+import { WishCard } from "./WishCard";
 import { WISH_TILE_SIZE, WishRow } from "./WishRow";
-import { listOpenWishes } from "./wishes";
+import { hasEnoughPhotos, listOpenWishes } from "./wishes";
 
 export function WishlistScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +37,10 @@ export function WishlistScreen(): ReactElement {
   const receivedCount = allWishes.length - wishes.length;
   const { addWish, addFromLink, openListMenu } = useListActions(wishlist);
   const openWishMenu = useWishMenu();
+  const photoTable = useTable("photos");
+  const isLargeText = useIsLargeText();
+  const isGrid = !isLargeText && hasEnoughPhotos(wishes, photoTable);
+  const WishItem = isGrid ? WishCard : WishRow;
   const addAction = { label: t("wishlist.addWish"), onPress: addWish };
 
   return (
@@ -50,14 +64,15 @@ export function WishlistScreen(): ReactElement {
       header={wishlist && <SharingCard wishlist={wishlist} />}
       items={wishes}
       getKey={(wish) => wish.id}
-      renderItem={(wish) => <WishRow wish={wish} onPress={() => openWishMenu(wish)} />}
+      renderItem={(wish) => <WishItem wish={wish} onPress={() => openWishMenu(wish)} />}
+      columnCount={isGrid ? 2 : 1}
       listFooter={
         wishlist &&
         receivedCount > 0 && (
           <Row
             title={t("wishlist.received.title")}
             titleTone="secondary"
-            hasDivider={wishes.length > 0}
+            hasDivider={wishes.length > 0 && !isGrid}
             leading={
               <Stack align="center" style={{ width: WISH_TILE_SIZE }}>
                 <Icon icon={PackageCheck} tone="secondary" />

@@ -5,10 +5,12 @@ import { useTranslation } from "react-i18next";
 import { getDisplayHost } from "../../lib/links";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
+import { useParentPhoto } from "../photos";
 import { canBeSplit, getPriorityName, type Wish } from "./wishes";
 
 export function WishTile({ wish, size }: { wish: Wish; size: number }): ReactElement {
-  return <IconTile icon={Gift} hue={getHueForId(wish.id)} size={size} />;
+  const photo = useParentPhoto("wishItemId", wish.id);
+  return <IconTile icon={Gift} hue={getHueForId(wish.id)} size={size} photo={photo} />;
 }
 
 export function WishPriority({ wish }: { wish: Wish }): ReactElement {

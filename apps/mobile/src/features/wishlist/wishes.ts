@@ -1,4 +1,6 @@
 import type { Row } from "@keepdear/api";
+import { listRowsBy } from "../../sync/selectors";
+import type { Table } from "../../sync/tables";
 
 export type Wish = Row<"wish-items">;
 export type Wishlist = Row<"wishlists">;
@@ -22,6 +24,14 @@ export function listReceivedWishes(wishes: readonly Wish[]): Wish[] {
   return wishes
     .filter((wish) => wish.archived)
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+}
+
+/** Whether at least a third of `wishes` have a photo. With fewer, a grid is mostly placeholders. */
+export function hasEnoughPhotos(wishes: readonly Wish[], photos: Table<"photos">): boolean {
+  const photoCount = wishes.filter(
+    ({ id }) => listRowsBy(photos, "wishItemId", id).length > 0,
+  ).length;
+  return photoCount > 0 && photoCount * 3 >= wishes.length;
 }
 
 export function canBeSplit(wish: Wish): boolean {
