@@ -241,6 +241,7 @@ footer strong {
 body:not(.is-offline) .offline-notice,
 body:has(.guest-form):not(:has(dialog)) .offline-banner,
 body:has(dialog[open]) .offline-banner,
+.is-closed ~ .is-initially-closed,
 .is-closed ~ .guest-form .button {
   display: none;
 }

@@ -40,13 +40,16 @@ async function openDialog(link) {
     dialogContent.replaceChildren(page.content.querySelector("[data-panel]"));
   }
   dialog.showModal();
-  focusFirstField(dialog);
+  focusFirstControl(dialog);
   refreshPage();
 }
 
-function focusFirstField(container) {
-  const field = container.querySelector("[aria-invalid]") ?? container.querySelector("[autofocus]");
-  (field ?? container.querySelector("a"))?.focus();
+function focusFirstControl(container) {
+  const control =
+    container.querySelector(".is-closed a") ??
+    container.querySelector("[aria-invalid]") ??
+    container.querySelector("[autofocus]");
+  control?.focus();
 }
 
 /** Submits in the background, so that a failed request leaves the typed text in place. */
@@ -64,7 +67,7 @@ async function submitForm(form) {
   } else if (page) {
     const panel = page.content.querySelector("[data-panel]");
     form.closest("[data-panel]").replaceWith(panel);
-    focusFirstField(panel);
+    focusFirstControl(panel);
   }
 }
 

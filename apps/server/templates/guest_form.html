@@ -41,8 +41,8 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-message"{% if err
       <a class="button{% if !item.can_reserve && !item.can_pledge %} primary{% endif %}" href="/w/{{ wishlist.share_token }}">See the other wishes</a>
       {% endif %}
     </div>
-    {% if is_open %}
-    <form class="stack guest-form" method="post" action="{{ item_path }}/{% if is_pledge %}pledge{% else %}reserve{% endif %}">
+    {# A closed item's form is rendered hidden, so that it appears when a cancellation reopens it. #}
+    <form class="stack guest-form{% if !is_open %} is-initially-closed{% endif %}" method="post" action="{{ item_path }}/{% if is_pledge %}pledge{% else %}reserve{% endif %}">
       <input type="hidden" name="idempotencyKey" value="{{ values.idempotency_key }}" autocomplete="off">
       {% if is_pledge %}
       <input type="hidden" name="currency" value="{{ item.currency }}">
@@ -79,7 +79,6 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-message"{% if err
       <p class="notice offline-notice" role="alert">{{ ui::icon("wifi-off") }}You’re offline. What you typed stays here, so try again in a moment.</p>
       <button class="button primary">{% if is_pledge %}Chip in{% else %}Reserve{% endif %}</button>
     </form>
-    {% endif %}
   </div>
 </div>
 {% endblock %}

@@ -104,3 +104,42 @@ test("a form submitted offline keeps its text and succeeds later", async ({
 
   await expect(page.getByText("Split open · €150 remaining")).toBeVisible();
 });
+
+test("a form opened on a taken item appears when the reservation is cancelled", async ({
+  page,
+  server,
+  createPage,
+}) => {
+  const list = await createSharedList(server);
+  const itemId = await list.putItem(GRINDER);
+  const otherGuest = await createPage();
+  await otherGuest.goto(await list.postAsGuest(itemId, "reservations", { guestName: "Nina" }));
+  await page.goto(`${list.url}/items/${itemId}/reserve`);
+  await expect(page.getByLabel("Your name")).toBeHidden();
+
+  await otherGuest.getByRole("button", { name: "Cancel reservation" }).click();
+
+  await expect(page.getByLabel("Your name")).toBeVisible();
+});
+
+test("a form whose response was lost leads to its one pledge when submitted again", async ({
+  page,
+  server,
+}) => {
+  const list = await createSharedList(server);
+  await list.putItem(GRINDER);
+  await page.goto(list.url);
+  await fillPledge(page, "200", "Jo");
+  await page.route("**/pledge", async (route) => {
+    if (route.request().method() !== "POST") return route.continue();
+    await route.fetch({ maxRedirects: 0 });
+    await route.abort();
+  });
+  await submitPledge(page);
+  await expect(page.locator("main")).toContainText("Taken · Split complete");
+  await page.unrouteAll({ behavior: "wait" });
+
+  await submitPledge(page);
+
+  await expect(page.getByRole("heading", { name: "You chipped in €200" })).toBeVisible();
+});

@@ -49,6 +49,9 @@ static ASSETS: &[Asset] = &[
     embed_asset!("main.js", JAVASCRIPT),
     embed_asset!("documents.js", JAVASCRIPT),
     embed_asset!("socket.js", JAVASCRIPT),
+    // A subset of @expo-google-fonts/fraunces, made with: pyftsubset Fraunces_600SemiBold.ttf
+    // --flavor=woff2 --no-hinting --layout-features=kern,liga,rvrn
+    // --unicodes=20-7E,A0-17F,218-21B,2013,2014,2018,2019,201C,201D,2026,20AC
     embed_asset!("fraunces-600.woff2", "font/woff2"),
     embed_asset!("fraunces-LICENSE.txt", "text/plain; charset=utf-8"),
     embed_asset!("icon.png", "image/png"),

@@ -13,6 +13,7 @@ mod billing;
 mod chat;
 mod cleanup;
 mod couple;
+mod guest;
 mod photos;
 mod process;
 mod product_extractions;

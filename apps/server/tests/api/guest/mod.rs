@@ -1,0 +1,9 @@
+mod confidentiality;
+mod fixture;
+mod forms;
+mod item_changes;
+mod links;
+mod mail;
+mod pledges;
+mod reservations;
+mod wishlist_page;
