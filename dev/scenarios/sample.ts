@@ -1,3 +1,4 @@
+import { seedMemories } from "../sample/seedMemories";
 import { seedSampleAccount } from "../sample/seedSampleAccount";
 import { seedVault } from "../sample/seedVault";
 import type { Seed } from "../seedContext";
@@ -5,7 +6,7 @@ import type { Seed } from "../seedContext";
 export const scenarios: Record<string, Seed> = {
   empty: () => {},
   async sample(context) {
-    await seedSampleAccount(context);
+    await seedMemories(context, seedSampleAccount(context));
     await seedVault(context);
   },
 };

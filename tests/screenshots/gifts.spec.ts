@@ -15,7 +15,7 @@ test("gift ideas", async ({ page, openApp, capture }) => {
 
 test("promises", async ({ page, openApp, capture }) => {
   await openApp({ scenario: "sample", path: "/promises", now });
-  await expect(page.getByText("Pruning shears")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Pruning shears/ })).toBeVisible();
   await capture("promises");
   await page.getByRole("tab", { name: "Done" }).click();
   await capture("promises-done");

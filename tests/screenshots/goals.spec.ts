@@ -6,8 +6,8 @@ test("goals", async ({ page, openApp, capture }) => {
   await openApp({ scenario: "sample", path: "/goals", now });
   await expect(page.getByText("Balcony garden")).toBeVisible();
   await capture("goals");
-  await page.getByText("Lisbon in May").click();
-  await expect(page.getByText("Compare flights").last()).toBeVisible();
+  await page.getByRole("button", { name: /^Lisbon in May/ }).click();
+  await expect(page.getByRole("tab", { name: "Stages" })).toBeVisible();
   await capture("goal");
   await page.getByRole("button", { name: /^Travel insurance/ }).click();
   await capture("goal-task-form");

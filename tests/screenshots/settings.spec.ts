@@ -29,14 +29,14 @@ for (const [name, scenario, path, text] of [
 ]) {
   test(`settings: ${name}`, async ({ page, openApp, capture }) => {
     await openApp({ scenario, path: `/settings/${path}`, now });
-    await expect(page.getByText(text).first()).toBeVisible();
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
     await capture(`settings-${name}`);
   });
 }
 
 test("refused and unsent writes", async ({ page, openApp, capture }) => {
   await openApp({ scenario: "sample", path: "/goals", now });
-  await page.getByText("Lisbon in May").click();
+  await page.getByRole("button", { name: /^Lisbon in May/ }).click();
   await page.evaluate(() => {
     keepdearControls.server.failRequests(
       { status: 410, code: "row_deleted" },

@@ -1,6 +1,6 @@
 import { durationsMs } from "@keepdear/design-system";
 import { Image, type ImageProps } from "expo-image";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
@@ -11,10 +11,12 @@ import {
 } from "react-native-gesture-handler";
 import Animated, {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -26,12 +28,27 @@ function clampOffset(offset: number, length: number, scale: number): number {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-/** Fills its parent. A pinch or a double tap zooms, and a drag pans. */
-export function ZoomableImage(imageProps: Omit<ImageProps, "style">): ReactElement {
+type ZoomableImageProps = Omit<ImageProps, "style"> & { onZoomChange?(isZoomed: boolean): void };
+
+/** Fills its parent. A pinch or a double tap zooms. A drag pans only then, so a pager can swipe. */
+export function ZoomableImage({ onZoomChange, ...imageProps }: ZoomableImageProps): ReactElement {
+  const [isZoomed, setIsZoomed] = useState(false);
   const frame = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+
+  function reportZoom(isNowZoomed: boolean): void {
+    setIsZoomed(isNowZoomed);
+    onZoomChange?.(isNowZoomed);
+  }
+
+  useAnimatedReaction(
+    () => scale.value > 1,
+    (isNowZoomed, wasZoomed) => {
+      if (isNowZoomed !== (wasZoomed ?? false)) scheduleOnRN(reportZoom, isNowZoomed);
+    },
+  );
 
   const pinch = usePinchGesture({
     onUpdate({ scaleChange }) {
@@ -43,6 +60,7 @@ export function ZoomableImage(imageProps: Omit<ImageProps, "style">): ReactEleme
     },
   });
   const pan = usePanGesture({
+    enabled: isZoomed,
     averageTouches: true,
     onUpdate({ changeX, changeY }) {
       "worklet";

@@ -19,12 +19,13 @@ import {
   useSchemaForm,
 } from "../../forms";
 import { useToday } from "../../lib/useToday";
-import { useWriter } from "../../sync/hooks";
+import { useRows, useWriter } from "../../sync/hooks";
 import { PersonField } from "../people/PersonField";
 import { useIsOwnRow, visibilitySchema } from "../sharing";
 import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
 import { createPromise, deletePromise } from "./giftWrites";
-import { useOccasionChoices } from "./useOccasionChoices";
+import { type Occasion, proposeOccasion } from "./occasions";
+import { useOccasionOptions } from "./useOccasionOptions";
 
 const schema = z.object({
   title: titleSchema,
@@ -56,12 +57,16 @@ function PromiseSheet({ promise, preset = {} }: PromiseSheetProps): ReactElement
   const writer = useWriter();
   const writeWithUndo = useUndoableWrite();
   const isOwnPromise = useIsOwnRow(promise);
-  const occasions = useOccasionChoices();
+  const events = useRows("date-events");
+  const occasionOptions = useOccasionOptions();
+  const getPersonsOccasion = (id: string | null): Occasion =>
+    proposeOccasion(
+      events.filter((event) => id !== null && event.personId === id),
+      today,
+    );
   const initial = promise ?? preset;
   const isGiven = initial.done === true;
-  const initialOccasion = initial.dueDate
-    ? initial
-    : occasions.proposeForPerson(initial.personId ?? null);
+  const initialOccasion = initial.dueDate ? initial : getPersonsOccasion(initial.personId ?? null);
   const form = useSchemaForm(schema, {
     title: initial.title ?? "",
     personId: initial.personId ?? null,
@@ -80,14 +85,14 @@ function PromiseSheet({ promise, preset = {} }: PromiseSheetProps): ReactElement
 
   function proposeForPerson(selectedPersonId: string | null): void {
     if (initial.dueDate || !canProposeDate() || form.getFieldState("dateEventId").isDirty) return;
-    const { dateEventId, dueDate } = occasions.proposeForPerson(selectedPersonId);
+    const { dateEventId, dueDate } = getPersonsOccasion(selectedPersonId);
     form.setValue("dateEventId", dateEventId);
     form.setValue("date", dueDate);
   }
 
   function proposeForEvent(dateEventId: string | null): void {
-    if (dateEventId && canProposeDate())
-      form.setValue("date", occasions.proposeForEvent(dateEventId).dueDate);
+    const event = events.find(({ id }) => id === dateEventId);
+    if (event && canProposeDate()) form.setValue("date", proposeOccasion([event], today).dueDate);
   }
 
   function savePromise({ date, price, ...values }: PromiseValues): void {
@@ -134,12 +139,12 @@ function PromiseSheet({ promise, preset = {} }: PromiseSheetProps): ReactElement
         noPersonLabel={t("gifts.noPerson")}
         onSelect={proposeForPerson}
       />
-      {occasions.options.length > 1 && (
+      {occasionOptions.length > 1 && (
         <FormSelectField
           control={control}
           name="dateEventId"
           label={t("gifts.promises.occasion")}
-          options={occasions.options}
+          options={occasionOptions}
           onSelect={proposeForEvent}
         />
       )}

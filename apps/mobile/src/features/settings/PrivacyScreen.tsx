@@ -29,9 +29,7 @@ export function PrivacyScreen(): ReactElement {
             <Text role="heading" variant="bodyStrong">
               {t(`settings.privacy.${key}.title`)}
             </Text>
-            <Text variant="label" tone="secondary">
-              {t(`settings.privacy.${key}.text`)}
-            </Text>
+            <Text tone="secondary">{t(`settings.privacy.${key}.text`)}</Text>
           </Stack>
         </Inline>
       ))}

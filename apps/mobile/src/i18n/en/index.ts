@@ -11,6 +11,7 @@ import { gifts } from "./gifts";
 import { goals } from "./goals";
 import { home } from "./home";
 import { linkImport } from "./linkImport";
+import { memories } from "./memories";
 import { more } from "./more";
 import { people } from "./people";
 import { photos } from "./photos";
@@ -39,6 +40,7 @@ export const en = {
   goals,
   home,
   linkImport,
+  memories,
   more,
   people,
   photos,

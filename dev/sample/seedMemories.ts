@@ -1,0 +1,31 @@
+import type { NewRowFields } from "@keepdear/api";
+import { addMonths } from "@keepdear/mobile/src/lib/calendarDate";
+import type { SeedContext } from "../seedContext";
+import { drawLandscape } from "./drawLandscape";
+import type { SamplePeople } from "./seedPeople";
+
+export async function seedMemories(
+  { seeder, server }: SeedContext,
+  { mum }: SamplePeople,
+): Promise<void> {
+  async function addAlbum(fields: NewRowFields<"albums">, variants: number[]): Promise<void> {
+    const album = seeder.addRow("albums", fields);
+    for (const { bytes, width, height } of await Promise.all(variants.map(drawLandscape))) {
+      const photo = seeder.addRow("photos", { albumId: album.id, width, height });
+      server.seedPhotoContent(photo.id, bytes);
+    }
+  }
+
+  await addAlbum(
+    {
+      title: "Lunch by the harbour",
+      caption: "Mussels, a cold wind, and Mum in the new scarf.",
+      date: addMonths(seeder.getDate(9), -12),
+      dateEventId: mum.birthdayEventId,
+    },
+    [1, 0, 2, 6, 5, 4, 11, 7],
+  );
+  await addAlbum({ title: "First walk of the year", date: seeder.getDate(-9) }, [3, 8]);
+  await addAlbum({ title: "New Year's night", date: seeder.getDate(-8) }, [2]);
+  await addAlbum({ title: "The long weekend", date: seeder.getDate(-140) }, [0, 9]);
+}
