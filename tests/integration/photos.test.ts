@@ -2,9 +2,9 @@ import { networkTransport } from "@keepdear/api";
 import { TestDevice } from "@keepdear/dev/testing/TestDevice";
 import { PhotoLibrary } from "@keepdear/mobile/src/features/photos/PhotoLibrary";
 import { signIn } from "../support/client";
-import { startRealServer } from "../support/realServer";
+import { type RealServer, startRealServer } from "../support/realServer";
 
-let server;
+let server: RealServer;
 const cleanUps = [];
 
 beforeAll(async () => {
