@@ -1,5 +1,5 @@
 import { addMonths } from "@keepdear/mobile/src/lib/calendarDate";
-import { Seeder } from "../sample/Seeder";
+import { linkPartner } from "../sample/linkPartner";
 import { seedSampleAccount } from "../sample/seedSampleAccount";
 import type { Seed, SeedContext } from "../seedContext";
 
@@ -7,11 +7,9 @@ const LONG_NAME = "Great-aunt Wilhelmina Featherstonehaugh-Papadopoulos";
 
 /** The sample account in a couple, with a fuller month that includes the partner's dates. */
 function seedBusyMonth(context: SeedContext): void {
-  const { server, services, seeder } = context;
-  const partner = server.createSession("jo@keepdear.example", "Jo").user;
-  server.linkCouple(seeder.userId, partner.id, "yearly");
+  const { seeder } = context;
+  const partnerSeeder = linkPartner(context);
   seedSampleAccount(context);
-  const partnerSeeder = new Seeder(server, services.clock, partner.id);
   const shared = { visibility: "shared" } as const;
   const yearly = { type: "tradition", repeatsYearly: true } as const;
   const once = { type: "other", repeatsYearly: false } as const;

@@ -94,7 +94,7 @@ export function CalendarScreen(): ReactElement {
             </Stack>
             {isMonthView && monthStart !== currentMonthStart && (
               <Button
-                variant="tinted"
+                variant="outline"
                 size="small"
                 label={t("formats.today")}
                 accessibilityLabel={t("calendar.month.goToToday")}

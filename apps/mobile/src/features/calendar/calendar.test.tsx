@@ -1,21 +1,18 @@
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
+import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { i18n } from "../../i18n/i18n";
 
-async function press(name, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function fillNewDate(title, date) {
-  await press("Add a date");
-  await fireEvent.changeText(await screen.findByLabelText("Title"), title);
-  await press("Date");
+  await pressControl("Add a date");
+  await fillField("Title", title);
+  await pressControl("Date");
   await fireEvent.changeText(screen.getByTestId("date-picker"), date);
 }
 
 async function save() {
-  await press("Save");
+  await pressControl("Save");
   await advanceTimers(1_000);
 }
 
@@ -50,8 +47,8 @@ test.each(["Pacific/Pago_Pago", "Pacific/Kiritimati"])(
     await save();
     await app.restart(`/dates/${app.server.listRows("date-events")[0].id}`);
 
-    await press("Edit date");
-    await fireEvent.changeText(await screen.findByLabelText("Early reminder"), "7");
+    await pressControl("Edit date");
+    await fillField("Early reminder", "7");
     await save();
 
     expect(screen.getByText(/^Monday,? 12 July · Turns 37$/)).toBeOnTheScreen();
@@ -69,8 +66,8 @@ test("a birthday without a title takes its person's name and sets their birthday
   });
   await fillNewDate("", "1990-01-11");
 
-  await press(/^Person,/);
-  await press("Ada", "radio");
+  await pressControl(/^Person,/);
+  await pressControl("Ada", "radio");
   await save();
 
   expect(server.listRows("date-events")).toMatchObject([{ title: "Ada's birthday" }]);
@@ -79,7 +76,7 @@ test("a birthday without a title takes its person's name and sets their birthday
 
 test("an empty form shows the errors of both the title and the date", async () => {
   await renderApp({ path: "/calendar" });
-  await press("Add a date");
+  await pressControl("Add a date");
 
   await save();
 
@@ -92,10 +89,10 @@ test("a birthday that moves to another person takes its title and date along", a
     seed: seedSampleAccount,
     path: ({ mum }) => `/dates/${mum.birthdayEventId}`,
   });
-  await press("Edit date");
+  await pressControl("Edit date");
 
-  await press(/^Person,/);
-  await press("Gran", "radio");
+  await pressControl(/^Person,/);
+  await pressControl("Gran", "radio");
   await save();
 
   expect(screen.getByRole("heading", { name: "Gran turns 60" })).toBeOnTheScreen();
@@ -107,8 +104,8 @@ test("a second birthday for one person is refused", async () => {
   await renderApp({ path: "/calendar", seed: seedSampleAccount });
   await fillNewDate("", "1990-01-11");
 
-  await press(/^Person,/);
-  await press("Mum", "radio");
+  await pressControl(/^Person,/);
+  await pressControl("Mum", "radio");
   await save();
 
   expect(screen.getByText("Mum already has a birthday in your calendar.")).toBeOnTheScreen();
@@ -118,7 +115,7 @@ test("a reminder more than 90 days ahead is refused", async () => {
   const { server } = await renderApp({ path: "/calendar" });
   await fillNewDate("Ada's birthday", "1990-01-11");
 
-  await fireEvent.changeText(screen.getByLabelText("Early reminder"), "91");
+  await fillField("Early reminder", "91");
   await save();
 
   expect(screen.getByText(/0 to 90/)).toBeOnTheScreen();
@@ -128,8 +125,8 @@ test("a reminder more than 90 days ahead is refused", async () => {
 test("a new date starts on the selected day", async () => {
   await renderApp({ path: "/calendar" });
 
-  await press(/ 21 January$/);
-  await press("Add a date");
+  await pressControl(/ 21 January$/);
+  await pressControl("Add a date");
 
   expect(await screen.findByRole("button", { name: "Date, 21 January 2027" })).toBeOnTheScreen();
 });
@@ -145,9 +142,9 @@ test("the week starts on the locale's first weekday", async () => {
 test("the next month lists its own dates, and one press returns to today", async () => {
   await renderApp({ path: "/calendar", seed: seedSampleAccount });
 
-  await press("Next month");
+  await pressControl("Next month");
   expect(await screen.findByText("Our anniversary")).toBeOnTheScreen();
-  await press("Go to today");
+  await pressControl("Go to today");
 
   expect(await screen.findByRole("heading", { name: "January 2027" })).toBeOnTheScreen();
 });
@@ -164,7 +161,7 @@ test("the list keeps a date that has passed", async () => {
       }),
   });
 
-  await press("List", "tab");
+  await pressControl("List", "tab");
 
   expect(await screen.findByRole("heading", { name: "Past" })).toBeOnTheScreen();
   expect(screen.getByText("Graduation")).toBeOnTheScreen();
@@ -176,7 +173,7 @@ describe("with notifications denied", () => {
   test("the banner opens the system settings", async () => {
     const { services } = await renderApp({ path: "/calendar", seed });
 
-    await press("Open settings");
+    await pressControl("Open settings");
 
     expect(services.browser.systemSettingsCount).toBe(1);
   });

@@ -1,3 +1,4 @@
+import { linkPartner } from "@keepdear/dev/sample/linkPartner";
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -92,13 +93,9 @@ test("an open promise says how late it is", async () => {
 
 test.each([
   ["monthly", 1],
-  [undefined, 0],
+  [null, 0],
 ])("a couple with the plan %s has %i links to the chat", async (plan, expectedCount) => {
-  await renderApp({
-    seed({ server, seeder }) {
-      server.linkCouple(seeder.userId, server.createSession("jo@keepdear.example").user.id, plan);
-    },
-  });
+  await renderApp({ seed: (context) => linkPartner(context, plan) });
   await screen.findByText("Add your first date");
 
   expect(screen.queryAllByRole("button", { name: "Chat" })).toHaveLength(expectedCount);

@@ -1,12 +1,9 @@
-import { Seeder } from "@keepdear/dev/sample/Seeder";
+import { linkPartner } from "@keepdear/dev/sample/linkPartner";
+import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 const FEAST = { title: "Feast", type: "tradition", date: "2020-01-19", repeatsYearly: true };
-
-async function press(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 /** Opens a yearly date on 19 January that has the `promises`. */
 function openDate(fields = {}, promises = []) {
@@ -29,12 +26,8 @@ function openDate(fields = {}, promises = []) {
 
 function openPartnersDate() {
   return renderApp({
-    seed({ server, services, seeder }) {
-      const partner = server.createSession("jo@keepdear.example", "Jo").user;
-      server.linkCouple(partner.id, seeder.userId, "monthly");
-      const partnerSeeder = new Seeder(server, services.clock, partner.id);
-      return partnerSeeder.addRow("date-events", { ...FEAST, visibility: "shared" });
-    },
+    seed: (context) =>
+      linkPartner(context).addRow("date-events", { ...FEAST, visibility: "shared" }),
     path: ({ id }) => `/dates/${id}`,
   });
 }
@@ -57,12 +50,28 @@ test("Last time leaves out older gifts and promises that were not kept", async (
   expect(await screen.findByText("Nothing recorded last time.")).toBeOnTheScreen();
 });
 
+test("Last time lists the album and the plan of the previous occurrence", async () => {
+  await renderApp({
+    seed({ seeder }) {
+      const { id: dateEventId } = seeder.addRow("date-events", FEAST);
+      seeder.addRow("albums", { dateEventId, title: "Lunch", date: "2026-01-24" });
+      seeder.addRow("tasks", { dateEventId, title: "Bake", dueDate: "2026-01-18", done: true });
+      return dateEventId;
+    },
+    path: (id) => `/dates/${id}`,
+  });
+
+  expect(await screen.findByRole("button", { name: /Bake.*Plan/ })).toBeOnTheScreen();
+  expect(screen.getByText("Lunch")).toBeOnTheScreen();
+  expect(screen.queryByRole("heading", { name: "Memories" })).not.toBeOnTheScreen();
+});
+
 test("a recorded past gift appears under Last time", async () => {
   await openDate();
 
-  await press("Record a gift from last time");
-  await fireEvent.changeText(await screen.findByLabelText("Gift"), "Teapot");
-  await press("Save");
+  await pressControl("Record a gift from last time");
+  await fillField("Gift", "Teapot");
+  await pressControl("Save");
 
   expect(await screen.findByRole("button", { name: /Teapot.*Given 19 January/ })).toBeOnTheScreen();
 });
@@ -70,9 +79,9 @@ test("a recorded past gift appears under Last time", async () => {
 test("a new plan is due on the displayed occurrence", async () => {
   const { server, seeded } = await openDate();
 
-  await press("Add a plan");
-  await fireEvent.changeText(await screen.findByLabelText("What needs doing?"), "Book the table");
-  await press("Save");
+  await pressControl("Add a plan");
+  await fillField("What needs doing?", "Book the table");
+  await pressControl("Save");
   await advanceTimers(1_000);
 
   expect(server.listRows("tasks")).toMatchObject([
@@ -95,10 +104,10 @@ test("the budget counts this occurrence's gifts in its own currency", async () =
 
 test("Undo brings back a deleted date", async () => {
   const { server } = await openDate();
-  await press("More options");
-  await press(/^Delete date/);
+  await pressControl("More options");
+  await pressControl(/^Delete date/);
 
-  await press("Undo");
+  await pressControl("Undo");
   await advanceTimers(10_000);
 
   expect(screen.getByText("Feast")).toBeOnTheScreen();
@@ -108,7 +117,7 @@ test("Undo brings back a deleted date", async () => {
 test("the partner's date can be edited but not deleted", async () => {
   await openPartnersDate();
 
-  await press("Edit date");
+  await pressControl("Edit date");
 
   expect(await screen.findByText("Jo shared this with you.")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Delete date" })).not.toBeOnTheScreen();
@@ -118,11 +127,11 @@ test("saving a shared date unedited while offline keeps the partner's new name",
   const { server, services, seeded } = await openPartnersDate();
   await screen.findByRole("heading", { name: "Feast" });
   await act(() => services.network.setOnline(false));
-  await press("Edit date");
+  await pressControl("Edit date");
   const row = { ...seeded, title: "Banquet", updatedAt: services.clock.getNow().toISOString() };
   server.seedRows(seeded.ownerId, [{ resource: "date-events", row }]);
 
-  await press("Save");
+  await pressControl("Save");
   await act(() => services.network.setOnline(true));
 
   expect(await screen.findByRole("heading", { name: "Banquet" })).toBeOnTheScreen();
