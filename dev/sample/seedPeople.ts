@@ -7,13 +7,28 @@ export type SamplePerson = Row<"people"> & { birthdayEventId: string };
 
 export type SamplePeople = Record<"mum" | "tomas" | "nina" | "dad" | "jo", SamplePerson>;
 
+/** An avatar's colour derives from its ID. These IDs spread the sample over all the colours. */
+const IDS_BY_NAME: Record<string, string> = {
+  Mum: "b27f1e5d-1f27-5a6f-953b-8c803b452642",
+  Jo: "9382cb0e-8c0e-5396-878d-800c78f626ec",
+  Dad: "27c7c534-c0b2-561a-af88-745c00772b62",
+  Tomas: "583550fd-ce5e-5abc-b458-f622abbb0d1b",
+  Nina: "a18c4362-bede-53d6-a614-57bee84d7fae",
+  Gran: "b168975c-5a85-5779-ad1e-1dd1e2c2d3d5",
+  Ravi: "61faf115-1c65-545e-8957-fdf56bd115c7",
+  Elif: "bcdf5da4-19f2-55e4-bbec-8753a9fd4f0a",
+};
+
 export function seedPeople(seeder: Seeder): SamplePeople {
+  const addPersonRow = (fields: NewRowFields<"people">): Row<"people"> =>
+    seeder.addRow("people", fields, IDS_BY_NAME[fields.name]);
+
   function addPerson(
     fields: NewRowFields<"people">,
     { daysAhead, age }: { daysAhead: number; age: number },
   ): SamplePerson {
     const birthday = addMonths(seeder.getDate(daysAhead), -12 * age);
-    const person = seeder.addRow("people", { ...fields, birthday });
+    const person = addPersonRow({ ...fields, birthday });
     const event = seeder.addRow(
       "date-events",
       {
@@ -41,9 +56,9 @@ export function seedPeople(seeder: Seeder): SamplePeople {
       { daysAhead: 212, age: 31 },
     ),
   };
-  seeder.addRow("people", { name: "Gran", relation: "other", closeness: 3 });
-  seeder.addRow("people", { name: "Ravi", relation: "colleague", closeness: 2 });
-  seeder.addRow("people", { name: "Elif", relation: "colleague", closeness: 1 });
+  addPersonRow({ name: "Gran", relation: "other", closeness: 3 });
+  addPersonRow({ name: "Ravi", relation: "colleague", closeness: 2 });
+  addPersonRow({ name: "Elif", relation: "colleague", closeness: 1 });
   seedPreferences(seeder, people.mum.id);
   return people;
 }
