@@ -12,6 +12,7 @@ use super::snapshot::Snapshot;
 use crate::photos::{PhotoSize, PhotoStore};
 
 const BUFFER_BYTES: usize = 64 * 1024;
+const REGULAR_FILE_MODE: u16 = 0o100_644;
 /// Exceeds the size of one entry's two headers and names, with their ZIP64 fields.
 const ENTRY_OVERHEAD_BYTES: i64 = 256;
 
@@ -48,7 +49,7 @@ async fn write_archive(
     let describe_entry = |name: &str| {
         ZipEntryBuilder::new(name.into(), Compression::Stored)
             .last_modification_date(snapshot.exported_at.into())
-            .unix_permissions(0o644)
+            .unix_permissions(REGULAR_FILE_MODE)
     };
     let mut archive = ZipFileWriter::with_tokio(output);
     for (name, content) in [
