@@ -26,6 +26,6 @@ export async function seedMemories(
     [1, 0, 2, 6, 5, 4, 11, 7],
   );
   await addAlbum({ title: "First walk of the year", date: seeder.getDate(-9) }, [3, 8]);
-  await addAlbum({ title: "New Year's night", date: seeder.getDate(-8) }, [2]);
+  await addAlbum({ title: "Evening on the ridge", date: seeder.getDate(-8) }, [2]);
   await addAlbum({ title: "The long weekend", date: seeder.getDate(-140) }, [0, 9]);
 }

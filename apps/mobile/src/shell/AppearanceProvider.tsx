@@ -6,12 +6,13 @@ import { I18nextProvider } from "react-i18next";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { i18n } from "../i18n/i18n";
 import { useDeviceSetting } from "../lib/useDeviceSetting";
 
 const labels: DesignSystemLabels = i18n.t("designSystem", { returnObjects: true });
 
-/** Supplies translations, the theme, gestures and keyboard tracking. */
+/** Supplies translations, the theme, gestures, safe areas and keyboard tracking. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const [themeSetting = "system"] = useDeviceSetting("theme");
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -26,14 +27,16 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <I18nextProvider i18n={i18n}>
       <GestureHandlerRootView style={styles.root}>
-        <KeyboardProvider>
-          <ThemeProvider value={navigationTheme}>
-            <DesignSystemProvider colorScheme={colorScheme} labels={labels}>
-              <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
-              {children}
-            </DesignSystemProvider>
-          </ThemeProvider>
-        </KeyboardProvider>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemeProvider value={navigationTheme}>
+              <DesignSystemProvider colorScheme={colorScheme} labels={labels}>
+                <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+                {children}
+              </DesignSystemProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </I18nextProvider>
   );

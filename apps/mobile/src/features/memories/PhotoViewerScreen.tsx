@@ -30,6 +30,7 @@ type PhotoPagerProps = { photos: readonly Row<"photos">[]; initialIndex: number 
 function PhotoPager({ photos, initialIndex }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const writer = useWriter();
   const writeWithUndo = useUndoableWrite();
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
@@ -68,6 +69,7 @@ function PhotoPager({ photos, initialIndex }: PhotoPagerProps): ReactElement {
     >
       <FlatList
         horizontal
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEnabled={!isZoomed}
@@ -85,7 +87,7 @@ function PhotoPager({ photos, initialIndex }: PhotoPagerProps): ReactElement {
           setScrolledIndex(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0))
         }
         renderItem={({ item, index: itemIndex }) => (
-          <View style={[styles.page, { width }]}>
+          <View style={[styles.page, { width, height }]}>
             <FullPhoto
               photo={item}
               label={t("memories.photo", { position: itemIndex + 1 })}
@@ -122,4 +124,4 @@ function FullPhoto({ photo, label, onZoomChange }: FullPhotoProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({ page: { justifyContent: "center" } });

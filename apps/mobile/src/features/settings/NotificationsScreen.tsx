@@ -42,13 +42,11 @@ export function NotificationsScreen(): ReactElement {
       renderItem={(reminder) => (
         <Row
           title={reminder.title}
-          subtitle={reminder.body}
+          subtitle={t("settings.notifications.preview", {
+            date: formatRelativeDate(getDateInTimeZone(reminder.at, clock.getTimeZone())),
+            body: reminder.body,
+          })}
           leading={<IconTile icon={Bell} hue="amber" />}
-          trailing={
-            <Text variant="caption" tone="secondary">
-              {formatRelativeDate(getDateInTimeZone(reminder.at, clock.getTimeZone()))}
-            </Text>
-          }
         />
       )}
       empty={

@@ -26,6 +26,7 @@ export const settings = {
     message:
       "They arrive at 9:00: ahead of each date, on the day, and when a promise or task is due.",
     turnOn: "Turn on reminders",
+    preview: "{{date}} · “{{body}}”",
     upcoming: "Coming up",
     emptyTitle: "No reminders yet",
     emptyMessage: "Add a date, or a promise with a due date, and it will appear here.",
