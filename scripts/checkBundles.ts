@@ -12,6 +12,15 @@ const PLATFORMS = ["ios", "android"];
 const ENTRY_SOURCE = `/${APP_DIRECTORY}/index.tsx`;
 const FORBIDDEN_SOURCE = /^\/(dev|tests)\/|^\/(apps|packages)\/.*\.test\.tsx?$/;
 
+/** Bytecode comes with a flat source map, and JavaScript with an index map of sections. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(sourceMap: SourceMap): string[] {
+  return "sections" in sourceMap
+    ? sourceMap.sections.flatMap(({ map }) => listSources(map))
+    : sourceMap.sources;
+}
+
 const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
 execFileSync(
   "npx",
@@ -22,7 +31,7 @@ execFileSync(
 for (const platform of PLATFORMS) {
   const sources = fs
     .globSync(`${APP_DIRECTORY}/dist/_expo/static/js/${platform}/*.map`)
-    .flatMap((mapPath): string[] => JSON.parse(fs.readFileSync(mapPath, "utf8")).sources);
+    .flatMap((mapPath) => listSources(JSON.parse(fs.readFileSync(mapPath, "utf8"))));
   assert(sources.includes(ENTRY_SOURCE), `The ${platform} source map lacks ${ENTRY_SOURCE}`);
   assert.deepEqual(
     sources.filter((source) => FORBIDDEN_SOURCE.test(source)),
