@@ -1,4 +1,5 @@
 import { addMonths } from "@keepdear/mobile/src/lib/calendarDate";
+import { drawLandscape } from "../sample/drawLandscape";
 import { linkPartner } from "../sample/linkPartner";
 import { seedSampleAccount } from "../sample/seedSampleAccount";
 import type { Seed, SeedContext } from "../seedContext";
@@ -6,10 +7,12 @@ import type { Seed, SeedContext } from "../seedContext";
 const LONG_NAME = "Great-aunt Wilhelmina Featherstonehaugh-Papadopoulos";
 
 /** The sample account in a couple, with a fuller month that includes the partner's dates. */
-function seedBusyMonth(context: SeedContext): void {
-  const { seeder } = context;
+async function seedBusyMonth(context: SeedContext): Promise<void> {
+  const { seeder, server } = context;
   const partnerSeeder = linkPartner(context);
-  seedSampleAccount(context);
+  const { mum } = seedSampleAccount(context);
+  const { bytes, width, height } = await drawLandscape(1);
+  server.seedPhotoContent(seeder.addRow("photos", { personId: mum.id, width, height }).id, bytes);
   const shared = { visibility: "shared" } as const;
   const yearly = { type: "tradition", repeatsYearly: true } as const;
   const once = { type: "other", repeatsYearly: false } as const;
