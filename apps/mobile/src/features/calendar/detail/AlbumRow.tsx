@@ -7,25 +7,26 @@ import { useTranslation } from "react-i18next";
 import { useRowsBy } from "../../../sync/hooks";
 import { usePhotoSource } from "../../photos";
 
-/** This many fit beside the cover on a 320 pt screen. */
+const THUMBNAIL_SIZE = 56;
+/** This many fit in the row on a 320 pt screen. */
 const MAX_THUMBNAIL_COUNT = 3;
 
 export function AlbumRow({ album }: { album: StoredRow<"albums"> }): ReactElement {
   const { t } = useTranslation();
   const photos = useRowsBy("photos", "albumId", album.id);
-  const [cover, ...thumbnails] = photos.slice(0, 1 + MAX_THUMBNAIL_COUNT);
+  const thumbnails = photos.slice(0, MAX_THUMBNAIL_COUNT);
   return (
     <Row
       title={album.title}
       subtitle={t("calendar.detail.photoCount", { count: photos.length })}
-      leading={<PhotoTile photo={cover} />}
+      leading={<IconTile icon={Images} hue="blue" />}
       hasChevron
       onPress={() => router.push(`/memories/${album.id}`)}
     >
       {thumbnails.length > 0 && (
         <Inline gap="xs">
           {thumbnails.map((photo) => (
-            <PhotoTile key={photo.id} photo={photo} />
+            <Thumbnail key={photo.id} photo={photo} />
           ))}
         </Inline>
       )}
@@ -33,6 +34,6 @@ export function AlbumRow({ album }: { album: StoredRow<"albums"> }): ReactElemen
   );
 }
 
-function PhotoTile({ photo }: { photo: StoredRow<"photos"> | undefined }): ReactElement {
-  return <IconTile icon={Images} hue="blue" photo={usePhotoSource(photo)} />;
+function Thumbnail({ photo }: { photo: StoredRow<"photos"> }): ReactElement {
+  return <IconTile icon={Images} hue="blue" size={THUMBNAIL_SIZE} photo={usePhotoSource(photo)} />;
 }
