@@ -32,7 +32,11 @@ export default defineConfig({
       name: "screenshots",
       testDir: "tests/screenshots",
       dependencies: ["web-export"],
-      use: { viewport: { width: SCREENSHOT_WIDTH, height: 844 }, deviceScaleFactor: 2 },
+      use: {
+        viewport: { width: SCREENSHOT_WIDTH, height: 844 },
+        deviceScaleFactor: 2,
+        locale: "en-GB",
+      },
     },
   ],
 });
