@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { IS_RELEASE_BUILD } from "./buildServer";
 
 const STARTUP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
@@ -9,6 +10,7 @@ const POLL_INTERVAL_MS = 50;
 export type ServerBinary = "keepdear-dev-server" | "keepdear-server";
 
 export type ServerProcess = {
+  processId: number | undefined;
   /** Everything that the process has written to stdout and stderr. */
   getOutput(): string;
   /** Sends `signal` and waits for the process to exit. */
@@ -16,7 +18,8 @@ export type ServerProcess = {
 };
 
 function getBinaryPath(binary: ServerBinary): string {
-  return path.resolve("apps/server", process.env.CARGO_TARGET_DIR ?? "target", "debug", binary);
+  const profile = IS_RELEASE_BUILD ? "release" : "debug";
+  return path.resolve("apps/server", process.env.CARGO_TARGET_DIR ?? "target", profile, binary);
 }
 
 /** Starts `binary` with exactly `environment` and waits until `/health` answers. */
@@ -46,7 +49,7 @@ export async function startServerProcess(
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return { getOutput: () => output, stop };
+  return { processId: child.pid, getOutput: () => output, stop };
 }
 
 function isHealthy(url: string): Promise<boolean> {
