@@ -32,13 +32,14 @@ export function ContactReview(props: ContactReviewProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useSheet();
   const confirmDiscard = useConfirmDiscard();
-  const { entries, hasTypedBirthdays, setSelected, setBirthday } = useImportSelection(
-    props.contacts,
-  );
+  const { entries, hasTypedBirthdays, discardTypedBirthdays, setSelected, setBirthday } =
+    useImportSelection(props.contacts);
   const [query, setQuery] = useState("");
 
   usePreventRemove(hasTypedBirthdays, async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
+    if (!(await confirmDiscard())) return;
+    discardTypedBirthdays();
+    repeat();
   });
 
   const hasEntries = entries.length > 0;

@@ -16,6 +16,7 @@ export type ReviewEntry = ImportCandidate & {
 type ImportSelection = {
   entries: ReviewEntry[];
   hasTypedBirthdays: boolean;
+  discardTypedBirthdays(): void;
   setSelected(entries: readonly ReviewEntry[], isSelected: boolean): void;
   /** Also selects `entry`. */
   setBirthday(entry: ReviewEntry, birthday: Birthday): void;
@@ -57,6 +58,7 @@ export function useImportSelection(contacts: readonly DeviceContact[]): ImportSe
         candidate.status !== "stored" && (choicesById.get(candidate.id) ?? candidate.isPreselected),
     })),
     hasTypedBirthdays: birthdaysById.size > 0,
+    discardTypedBirthdays: () => setBirthdaysById(new Map()),
     setSelected,
     setBirthday(entry, birthday) {
       setBirthdaysById((previous) => new Map(previous).set(entry.id, birthday));
