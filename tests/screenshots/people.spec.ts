@@ -96,8 +96,8 @@ test("importing contacts", async ({ page, openApp, capture }) => {
   await expect(page.getByText("Amara Okafor")).toBeVisible();
   await capture("contacts-review");
   await pressButton(page, "Birthday of Cleo Marchetti");
-  await expect(page.getByLabel("Day", { exact: true })).toBeFocused();
-  await page.keyboard.type("31021990", { delay: 80 });
+  await expect(page.getByLabel("Month", { exact: true })).toBeFocused();
+  await page.keyboard.type("02311990", { delay: 80 });
   await pressButton(page, "Save");
   await expect(page.getByText("That month is shorter.")).toBeVisible();
   await capture("contacts-birthday");

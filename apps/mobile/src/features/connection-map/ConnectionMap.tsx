@@ -13,24 +13,33 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PersonAvatar } from "../people/PersonAvatar";
 import { MapCanvas } from "./MapCanvas";
-import { getLineWidth, LABEL_HEIGHT, layOutMap, type MapNode, type Size } from "./mapLayout";
+import {
+  getLineWidth,
+  LABEL_GAP,
+  LABEL_LINE_HEIGHT,
+  layOutMap,
+  type MapNode,
+  type Size,
+} from "./mapLayout";
 import { OwnerNode } from "./OwnerNode";
 
 const MAX_LINE_OPACITY = 0.65;
-const MIN_LINE_OPACITY = 0.2;
-/** With more lines than this they fade, so that the names above them stay readable. */
-const MAX_OPAQUE_LINE_COUNT = 24;
+const MIN_LINE_OPACITY = 0.12;
+const OPAQUE_LINE_COUNT = 14;
 
 type NodeProps = { node: MapNode<Row<"people">>; mapSize: Size };
 
 export function ConnectionMap({ people }: { people: readonly Row<"people">[] }): ReactElement {
   const { nodes, size } = useMemo(() => layOutMap(people), [people]);
-  const fadeRatio = Math.min(1, MAX_OPAQUE_LINE_COUNT / nodes.length);
-  const lineOpacity = Math.max(MIN_LINE_OPACITY, MAX_LINE_OPACITY * fadeRatio);
   return (
     <MapCanvas mapSize={size}>
-      {nodes.map((node) => (
-        <ConnectionLine key={node.person.id} node={node} mapSize={size} opacity={lineOpacity} />
+      {nodes.map((node, index) => (
+        <ConnectionLine
+          key={node.person.id}
+          node={node}
+          mapSize={size}
+          opacity={getLineOpacity(index)}
+        />
       ))}
       <OwnerNode />
       {nodes.map((node) => (
@@ -38,6 +47,12 @@ export function ConnectionMap({ people }: { people: readonly Row<"people">[] }):
       ))}
     </MapCanvas>
   );
+}
+
+/** The outer lines of a crowd fade, because they pass under everyone who is nearer. */
+function getLineOpacity(index: number): number {
+  const fadeRatio = Math.min(1, OPAQUE_LINE_COUNT / (index + 1));
+  return Math.max(MIN_LINE_OPACITY, MAX_LINE_OPACITY * fadeRatio ** 2);
 }
 
 /** A bar that is centred halfway to the node and rotated towards it. */
@@ -63,7 +78,7 @@ function ConnectionLine({ node, mapSize, opacity }: NodeProps & { opacity: numbe
 }
 
 function PersonNode({ node, mapSize }: NodeProps): ReactElement {
-  const { person, box, avatarSize, isLabelAbove } = node;
+  const { person, box, avatarSize, isLabelAbove, labelLineCount } = node;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -81,7 +96,13 @@ function PersonNode({ node, mapSize }: NodeProps): ReactElement {
       ]}
     >
       <PersonAvatar person={person} size={avatarSize} />
-      <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.label}>
+      <Text
+        variant="caption"
+        align="center"
+        numberOfLines={labelLineCount}
+        allowFontScaling={false}
+        style={styles.label}
+      >
         {person.name}
       </Text>
     </Touchable>
@@ -89,12 +110,12 @@ function PersonNode({ node, mapSize }: NodeProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  node: { position: "absolute", alignItems: "center", gap: 2 },
+  node: { position: "absolute", alignItems: "center", gap: LABEL_GAP },
   reversed: { flexDirection: "column-reverse" },
   // The background hides the lines that pass under the name.
   label: {
     maxWidth: "100%",
-    lineHeight: LABEL_HEIGHT - 2,
+    lineHeight: LABEL_LINE_HEIGHT,
     paddingHorizontal: 2,
     borderRadius: radii.sm,
     backgroundColor: colors.background,

@@ -3,7 +3,7 @@
 export type Size = { width: number; height: number };
 export type Box = Size & { left: number; top: number };
 
-type MapPerson = { id: string; closeness: number };
+type MapPerson = { id: string; name: string; closeness: number };
 
 export type MapNode<Person extends MapPerson> = {
   person: Person;
@@ -14,6 +14,7 @@ export type MapNode<Person extends MapPerson> = {
   avatarSize: number;
   /** The label is on the side away from the owner, clear of the node's own line. */
   isLabelAbove: boolean;
+  labelLineCount: number;
   /** Holds the avatar and the label. */
   box: Box;
 };
@@ -22,16 +23,20 @@ export type MapNode<Person extends MapPerson> = {
 export type MapLayout<Person extends MapPerson> = { nodes: MapNode<Person>[]; size: Size };
 
 export const OWNER_SIZE = 68;
-export const LABEL_HEIGHT = 20;
+export const LABEL_LINE_HEIGHT = 16;
+export const LABEL_GAP = 4;
 
 const NODE_WIDTH = 78;
 const NODE_GAP = 2;
+const LABEL_CHARACTERS_PER_LINE = 9;
 const MIN_DISTANCE = 122;
 const DISTANCE_PER_LEVEL = 30;
 const DISTANCE_STEP = 2;
 /** Two nodes whose distances differ by more than this cannot overlap. */
 const OVERLAP_RANGE = 130;
 const MAX_SPOKE_COUNT = 14;
+/** In radians. It keeps the spokes from forming a rigid cross. */
+const SPOKE_TILT = 0.12;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** A linear scale from closeness 1–5 to 1–6 px. */
@@ -61,7 +66,7 @@ function listAngles(count: number): number[] {
   if (count > MAX_SPOKE_COUNT) return indexes.map((index) => index * GOLDEN_ANGLE);
   // Rounding makes opposite spokes tie, whatever the engine's `Math.sin` returns.
   const getSteepness = (angle: number): number => Math.round(Math.abs(Math.sin(angle)) * 1000);
-  const firstAngle = -Math.PI / 2 + 0.12;
+  const firstAngle = -Math.PI / 2 + (count > 2 ? SPOKE_TILT : 0);
   return indexes
     .map((index) => firstAngle + (index * 2 * Math.PI) / count)
     .sort((first, second) => getSteepness(first) - getSteepness(second));
@@ -105,13 +110,16 @@ function createNode<Person extends MapPerson>(
   const x = Math.cos(angle) * distance;
   const y = Math.sin(angle) * distance;
   const isLabelAbove = y < 0;
+  const needsTwoLines = person.name.length > LABEL_CHARACTERS_PER_LINE && /[\s-]/.test(person.name);
+  const labelLineCount = needsTwoLines ? 2 : 1;
+  const labelHeight = LABEL_GAP + labelLineCount * LABEL_LINE_HEIGHT;
   const box = {
     left: x - NODE_WIDTH / 2,
-    top: y - avatarSize / 2 - (isLabelAbove ? LABEL_HEIGHT : 0),
+    top: y - avatarSize / 2 - (isLabelAbove ? labelHeight : 0),
     width: NODE_WIDTH,
-    height: avatarSize + LABEL_HEIGHT,
+    height: avatarSize + labelHeight,
   };
-  return { person, angle, distance, avatarSize, isLabelAbove, box };
+  return { person, angle, distance, avatarSize, isLabelAbove, labelLineCount, box };
 }
 
 function areTouching(first: Box, second: Box): boolean {

@@ -1,5 +1,5 @@
 import { Avatar, Button, CheckCircle, getHueForId, Row } from "@keepdear/design-system";
-import Cake from "lucide-react-native/icons/cake";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "../../lib/text";
@@ -31,8 +31,8 @@ export function ContactRow({ entry, onToggle, onEnterBirthday }: ContactRowProps
           <Button
             variant="tinted"
             size="small"
-            icon={Cake}
-            label={t(birthday ? "common.edit" : "common.add")}
+            icon={birthday ? undefined : Plus}
+            label={t(birthday ? "common.edit" : "people.form.birthday")}
             accessibilityLabel={t("contacts.birthday.actionLabel", { name })}
             onPress={onEnterBirthday}
           />

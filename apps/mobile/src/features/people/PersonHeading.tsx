@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   occasion: { flex: 1 },
 });

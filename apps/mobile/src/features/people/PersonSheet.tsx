@@ -18,6 +18,7 @@ import { useToday } from "../../lib/useToday";
 import { useAccount } from "../../session/SessionContext";
 import { useTable } from "../../sync/hooks";
 import { createPerson, getBirthday, updatePerson } from "../calendar/birthdays";
+import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
 import { FormVisibilityField, visibilitySchema } from "../sharing";
 import { DEFAULT_CLOSENESS, getBirthdayFields, RELATIONS } from "./personFields";
 
@@ -26,6 +27,7 @@ const schema = z.object({
   relation: z.enum(RELATIONS),
   closeness: z.number(),
   birthday: optionalPartialDateSchema,
+  photo: photoChoiceSchema,
   visibility: visibilitySchema,
 });
 
@@ -43,27 +45,32 @@ function PersonSheet({ person }: PersonSheetProps): ReactElement {
   const account = useAccount();
   const today = useToday();
   const showToast = useShowToast();
+  const savePhoto = useSavePhoto();
   const events = useTable("date-events");
   const form = useSchemaForm(schema, {
     name: person?.name ?? "",
     relation: person?.relation ?? "friend",
     closeness: person?.closeness ?? DEFAULT_CLOSENESS,
     birthday: (person && getBirthday(events, person)) ?? { date: null, yearKnown: true },
+    photo: "keep",
     visibility: person?.visibility ?? "private",
   });
   const { control } = form;
   const levelNames = t("people.closeness.levels", { returnObjects: true });
 
-  function addPerson({ birthday, ...fields }: PersonValues): void {
+  async function addPerson({ birthday, photo, ...fields }: PersonValues): Promise<void> {
     const { id, name } = createPerson(account, { ...fields, ...getBirthdayFields(birthday) });
     showToast({
       message: t("people.form.added", { name }),
       action: { label: t("people.form.open"), onPress: () => router.push(`/people/${id}`) },
     });
+    await savePhoto({ field: "personId", id }, photo);
   }
 
-  function editPerson(personId: string, { birthday, ...fields }: Partial<PersonValues>): void {
-    updatePerson(account, personId, { ...fields, ...(birthday && getBirthdayFields(birthday)) });
+  async function editPerson(id: string, changes: Partial<PersonValues>): Promise<void> {
+    const { birthday, photo = "keep", ...fields } = changes;
+    updatePerson(account, id, { ...fields, ...(birthday && getBirthdayFields(birthday)) });
+    await savePhoto({ field: "personId", id }, photo);
   }
 
   return (
@@ -103,6 +110,7 @@ function PersonSheet({ person }: PersonSheetProps): ReactElement {
         maximumDate={today}
         isOptional
       />
+      <FormPhotoField control={control} name="photo" parentField="personId" row={person} />
       <FormVisibilityField
         control={control}
         name="visibility"

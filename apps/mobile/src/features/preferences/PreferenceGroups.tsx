@@ -26,7 +26,7 @@ export function PreferenceGroups({ personId }: { personId: string }): ReactEleme
             }}
           />
           {preferences.length === 0 && (
-            <Text variant="label" tone="secondary">
+            <Text variant="caption" tone="secondary">
               {t(`preferences.kinds.${kind}.hint`)}
             </Text>
           )}

@@ -8,11 +8,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
-import { useRow } from "../../sync/hooks";
+import { useRow, useRowsBy } from "../../sync/hooks";
 import { DateEventRow } from "../calendar/DateEventRow";
 import { IdeaRow, PromiseRow } from "../gifts";
 import { PersonAvatar } from "../people/PersonAvatar";
 import { PersonRow } from "../people/PersonRow";
+import { usePhotoSource } from "../photos";
 import { formatPreference, usePreferenceSheet } from "../preferences";
 import { TaskRow } from "../tasks";
 import { WishRow } from "../wishlist/WishRow";
@@ -99,11 +100,13 @@ function GoalResult({ goalId, title, showsGoal = false }: GoalResultProps): Reac
 
 function AlbumResult({ album }: { album: StoredRow<"albums"> }): ReactElement {
   const { formatDate } = useFormatters();
+  const [coverPhoto] = useRowsBy("photos", "albumId", album.id);
+  const cover = usePhotoSource(coverPhoto);
   return (
     <Row
       title={album.title}
       subtitle={joinDetails(formatDate(album.date), album.caption)}
-      leading={<IconTile icon={Images} hue="blue" />}
+      leading={<IconTile icon={Images} hue="blue" photo={cover} />}
       hasChevron
       onPress={() => router.push(`/memories/${album.id}`)}
     />

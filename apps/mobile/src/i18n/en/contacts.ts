@@ -20,7 +20,7 @@ export const contacts = {
     message: "Keepdear sees only the contacts you picked.",
     action: "Pick more",
   },
-  privacy: "Only the names and birthdays you choose leave this phone.",
+  privacy: "Only chosen names and birthdays leave this phone.",
   search: "Search contacts",
   sections: {
     withBirthday: "With a birthday",
