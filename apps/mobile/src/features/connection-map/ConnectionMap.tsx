@@ -33,18 +33,29 @@ export function ConnectionMap({ people }: { people: readonly Row<"people">[] }):
   const { nodes, size } = useMemo(() => layOutMap(people), [people]);
   return (
     <MapCanvas mapSize={size}>
-      {nodes.map((node, index) => (
-        <ConnectionLine
-          key={node.person.id}
-          node={node}
-          mapSize={size}
-          opacity={getLineOpacity(index)}
-        />
-      ))}
-      <OwnerNode />
-      {nodes.map((node) => (
-        <PersonNode key={node.person.id} node={node} mapSize={size} />
-      ))}
+      {(isDragRelease) => (
+        <>
+          {nodes.map((node, index) => (
+            <ConnectionLine
+              key={node.person.id}
+              node={node}
+              mapSize={size}
+              opacity={getLineOpacity(index)}
+            />
+          ))}
+          <OwnerNode />
+          {nodes.map((node) => (
+            <PersonNode
+              key={node.person.id}
+              node={node}
+              mapSize={size}
+              onPress={() => {
+                if (!isDragRelease()) router.push(`/people/${node.person.id}`);
+              }}
+            />
+          ))}
+        </>
+      )}
     </MapCanvas>
   );
 }
@@ -77,7 +88,7 @@ function ConnectionLine({ node, mapSize, opacity }: NodeProps & { opacity: numbe
   );
 }
 
-function PersonNode({ node, mapSize }: NodeProps): ReactElement {
+function PersonNode({ node, mapSize, onPress }: NodeProps & { onPress(): void }): ReactElement {
   const { person, box, avatarSize, isLabelAbove, labelLineCount } = node;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -88,7 +99,7 @@ function PersonNode({ node, mapSize }: NodeProps): ReactElement {
         relation: t(`people.relations.${person.relation}`),
         level: person.closeness,
       })}
-      onPress={() => router.push(`/people/${person.id}`)}
+      onPress={onPress}
       style={[
         styles.node,
         isLabelAbove && styles.reversed,

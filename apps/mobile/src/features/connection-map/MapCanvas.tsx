@@ -21,10 +21,16 @@ import {
 } from "./mapViewport";
 
 const BUTTON_ZOOM_FACTOR = 1.6;
+const DRAG_RELEASE_MS = 150;
+
+type MapCanvasProps = {
+  mapSize: Size;
+  /** A node moves along under a dragging pointer, so it checks `isDragRelease` when pressed. */
+  children(isDragRelease: () => boolean): ReactNode;
+};
 
 /** Fills its parent with a surface of `mapSize` that a drag pans and a pinch zooms. */
-export function MapCanvas(props: { mapSize: Size; children: ReactNode }): ReactElement {
-  const { mapSize, children } = props;
+export function MapCanvas({ mapSize, children }: MapCanvasProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
@@ -33,6 +39,7 @@ export function MapCanvas(props: { mapSize: Size; children: ReactNode }): ReactE
   const initialScale = getInitialScale(fitScale, fontScale);
   const limits = { mapSize, frameSize, minScale: fitScale };
   const viewport = useSharedValue<Viewport>({ x: 0, y: 0, scale: initialScale });
+  const dragEndMs = useSharedValue(Number.NEGATIVE_INFINITY);
 
   useEffect(() => viewport.set({ x: 0, y: 0, scale: initialScale }), [initialScale, viewport]);
 
@@ -42,6 +49,10 @@ export function MapCanvas(props: { mapSize: Size; children: ReactNode }): ReactE
       "worklet";
       const { x, y, scale } = viewport.get();
       viewport.set(clampViewport({ x: x + changeX, y: y + changeY, scale }, limits));
+    },
+    onDeactivate() {
+      "worklet";
+      dragEndMs.set(Date.now());
     },
   });
   const pinch = usePinchGesture({
@@ -75,8 +86,8 @@ export function MapCanvas(props: { mapSize: Size; children: ReactNode }): ReactE
           style={styles.frame}
           onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}
         >
-          <Animated.View testID="map-surface" style={[styles.surface, surfaceStyle, viewportStyle]}>
-            {children}
+          <Animated.View style={[styles.surface, surfaceStyle, viewportStyle]}>
+            {children(() => Date.now() - dragEndMs.get() < DRAG_RELEASE_MS)}
           </Animated.View>
         </View>
       </GestureDetector>

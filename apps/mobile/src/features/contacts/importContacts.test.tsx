@@ -1,6 +1,6 @@
 import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import type { ContactsPermission, DeviceContact } from "../../services/contacts";
 
@@ -112,9 +112,8 @@ describe("a missing birthday", () => {
     await pressControl("Back");
     expect(app.getPathname()).toBe("/people/import");
     await pressControl("Discard");
-    await advanceTimers(500);
 
-    expect(app.getPathname()).toBe("/people");
+    await waitFor(() => expect(app.getPathname()).toBe("/people"));
   });
 });
 

@@ -62,11 +62,13 @@ function NextCountdown({ person }: PersonProps): ReactElement | null {
 const styles = StyleSheet.create({
   countdown: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
     paddingVertical: spacing.sm,
   },
-  occasion: { flex: 1 },
+  // The minimum width wraps the countdown under the title at large font scales.
+  occasion: { flex: 1, minWidth: "50%" },
 });

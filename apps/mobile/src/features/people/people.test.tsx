@@ -127,7 +127,7 @@ describe("deleting a person", () => {
     const { server } = await askToDeleteMum();
 
     await pressControl("Delete");
-    await advanceTimers(1_000);
+    await screen.findByText("Deleted Mum");
     await advanceTimers(7_000);
 
     expect(server.listRows("people").map(({ name }) => name)).not.toContain("Mum");

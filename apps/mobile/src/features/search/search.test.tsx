@@ -2,7 +2,7 @@ import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
 import { addVaultDocument } from "@keepdear/dev/sample/vaultDocuments";
 import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 async function runSearch(query: string) {
@@ -49,7 +49,7 @@ test.each([
 ])("the result for %p opens its sheet", async (query, title) => {
   await runSearch(query);
 
-  await pressControl(new RegExp(`^${title}`));
+  await fireEvent.press(await screen.findByText(title));
 
   expect(await screen.findByDisplayValue(title)).toBeOnTheScreen();
 });
