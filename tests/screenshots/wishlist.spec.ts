@@ -86,7 +86,7 @@ test("wishlist shared offline", async ({ page, openApp, capture }) => {
 test("wishlist link import", async ({ page, openApp, capture }) => {
   await page.route("https://lamps.example/**", (route) =>
     route.fulfill({
-      status: route.request().url() === LAMP_URL ? 200 : 403,
+      status: route.request().url().startsWith(LAMP_URL) ? 200 : 403,
       headers: { "Access-Control-Allow-Origin": "*" },
     }),
   );
@@ -105,9 +105,20 @@ test("wishlist link import", async ({ page, openApp, capture }) => {
   await page.getByRole("tab", { name: "Gift idea" }).click();
   await capture("link-share-idea");
   await pressButton(page, "Save to ideas for Mum");
+  await capture("link-saved");
+  await expect(page.getByText("Saved to")).toBeHidden();
 
   await pressButton(page, "Add a wish");
   await page.getByLabel("Wish", { exact: true }).fill("Brass lamp https://lamps.example/brass");
   await expect(page.getByText("Couldn't read")).toBeVisible();
   await capture("link-failed");
+
+  await page.evaluate(() =>
+    keepdearControls.server?.delayRequests(60_000, { path: "/v1/product-extractions" }),
+  );
+  await page.getByLabel("Link", { exact: true }).fill(`${LAMP_URL}?finish=smoked`);
+  await expect(page.getByText("Reading lamps.example")).toBeVisible();
+  await capture("link-loading");
+  await page.evaluate(() => keepdearControls.services.network.setOnline(false));
+  await capture("link-offline");
 });

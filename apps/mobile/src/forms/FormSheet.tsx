@@ -17,6 +17,9 @@ import { findUsedCurrency, pickFields } from "./formValues";
 import { SubmitContext } from "./SubmitContext";
 import type { SchemaForm } from "./useSchemaForm";
 
+/** Short, because the toast covers the title of a full-height sheet. */
+const ADDED_TOAST_DURATION_MS = 1500;
+
 type FormSheetProps<Input extends FieldValues, Output> = {
   form: SchemaForm<Input, Output>;
   title: string;
@@ -60,7 +63,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
     const keptValues = pickFields(form.getValues(), addAnother.keptFields ?? []);
     form.reset({ ...form.initialValues, ...keptValues }, { keepFieldsRef: true });
     form.setFocus(addAnother.focusField);
-    showToast({ message: t("forms.added") });
+    showToast({ message: t("forms.added"), durationMs: ADDED_TOAST_DURATION_MS });
   });
   useEffect(() => {
     if (addedCount > 0) startNextEntry();

@@ -7,7 +7,7 @@ import { countCharacters } from "../lib/text";
 
 export const MAX_TITLE_LENGTH = 200;
 const MAX_NOTE_LENGTH = 5000;
-export const MAX_URL_LENGTH = 4096;
+const MAX_URL_LENGTH = 4096;
 const EXAMPLE_AMOUNT = 124990;
 
 const REQUIRED_ERROR = { error: () => i18n.t("forms.errors.required") };

@@ -16,15 +16,22 @@ import Coffee from "lucide-react-native/icons/coffee";
 import Flower from "lucide-react-native/icons/flower-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-/** A date, a like and a wish, drawn with the app's own parts. Large text needs the room instead. */
+const MIN_WINDOW_HEIGHT = 740;
+
+/** A date, a like and a wish. It is left out where it would push the email field off screen. */
 export function WelcomeIllustration(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (useIsLargeText()) return null;
+  const { height } = useWindowDimensions();
+  if (useIsLargeText() || height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.canvas}>
+      <Inline gap="sm" style={[styles.card, styles.like]}>
+        <IconTile icon={Flower} hue="green" size={28} />
+        <Text variant="label">{t("auth.illustration.like")}</Text>
+      </Inline>
       <View style={styles.date}>
         <HeroCard>
           <Inline justify="space-between">
@@ -34,10 +41,6 @@ export function WelcomeIllustration(): ReactElement | null {
           <Text variant="headline">{t("auth.illustration.dateTitle")}</Text>
         </HeroCard>
       </View>
-      <Inline gap="sm" style={[styles.card, styles.like]}>
-        <IconTile icon={Flower} hue="green" size={28} />
-        <Text variant="label">{t("auth.illustration.like")}</Text>
-      </Inline>
       <Inline gap="md" style={[styles.card, styles.wish]}>
         <IconTile icon={Coffee} hue="amber" />
         <Stack gap="xs">
@@ -50,16 +53,16 @@ export function WelcomeIllustration(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
-  canvas: { alignSelf: "center", width: 288, height: 212 },
+  canvas: { alignSelf: "center", width: 288, maxWidth: "100%" },
   date: {
-    position: "absolute",
-    top: 38,
-    left: 4,
-    width: 224,
+    minWidth: 224,
+    alignSelf: "flex-start",
+    marginLeft: spacing.xs,
     transform: [{ rotate: "-4deg" }],
   },
   card: {
-    position: "absolute",
+    alignSelf: "flex-end",
+    zIndex: 1,
     padding: spacing.sm,
     paddingRight: spacing.lg,
     borderRadius: radii.md,
@@ -68,6 +71,6 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     backgroundColor: colorScheme === "dark" ? colors.surface : colors.background,
     boxShadow: `0 10px 24px -12px ${colors.shadow}`,
   },
-  like: { top: 0, right: 0, transform: [{ rotate: "5deg" }] },
-  wish: { bottom: 0, right: 0, transform: [{ rotate: "3deg" }] },
+  like: { marginBottom: -spacing.sm, transform: [{ rotate: "5deg" }] },
+  wish: { marginTop: -spacing.xs, transform: [{ rotate: "3deg" }] },
 }));

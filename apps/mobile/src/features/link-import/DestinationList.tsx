@@ -27,51 +27,50 @@ export type Destination = { name: string } & (
   | { kind: "like"; personId: string }
 );
 
-type DestinationListProps = {
-  kind: Destination["kind"];
-  onSelect(destination: Destination): void;
-};
+type SelectionProps = { onSelect(destination: Destination): void };
 
 /** The wishlists, or the closest people, each with its own Save button. */
-export function DestinationList({ kind, onSelect }: DestinationListProps): ReactElement {
+export function DestinationList({
+  kind,
+  onSelect,
+}: SelectionProps & Pick<Destination, "kind">): ReactElement {
+  if (useIsFirstLoad()) return <SkeletonRows rowCount={2} />;
+  if (kind === "wish") return <WishlistDestinations onSelect={onSelect} />;
+  return <PersonDestinations kind={kind} onSelect={onSelect} />;
+}
+
+function WishlistDestinations({ onSelect }: SelectionProps): ReactElement {
   const { t } = useTranslation();
   const wishlists = useRows("wishlists");
+  const lists =
+    wishlists.length > 0 ? wishlists : [{ id: null, title: t("wishlist.defaultTitle") }];
+  return (
+    <RowGroup>
+      {lists.map(({ id, title }) => (
+        <DestinationRow
+          key={id}
+          title={title}
+          leading={<IconTile icon={Gift} hue={getHueForId(id ?? title)} />}
+          destination={{ kind: "wish", wishlistId: id, name: title }}
+          onSelect={onSelect}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function PersonDestinations({
+  kind,
+  onSelect,
+}: SelectionProps & { kind: "idea" | "like" }): ReactElement {
+  const { t } = useTranslation();
   const people = usePeople();
   const [query, setQuery] = useState("");
-  if (useIsFirstLoad()) return <SkeletonRows rowCount={2} />;
-
-  function renderRow(key: string, title: string, leading: ReactNode, destination: Destination) {
-    const saveButton = (
-      <Button
-        variant="tinted"
-        label={t("common.save")}
-        accessibilityLabel={t("linkImport.share.saveTo", { destination: destination.name })}
-        onPress={() => onSelect(destination)}
-      />
-    );
-    return <Row key={key} title={title} leading={leading} trailingControl={saveButton} />;
-  }
-
-  if (kind === "wish") {
-    const lists =
-      wishlists.length > 0 ? wishlists : [{ id: null, title: t("wishlist.defaultTitle") }];
-    return (
-      <RowGroup>
-        {lists.map(({ id, title }) =>
-          renderRow(id ?? title, title, <IconTile icon={Gift} hue={getHueForId(id ?? title)} />, {
-            kind,
-            wishlistId: id,
-            name: title,
-          }),
-        )}
-      </RowGroup>
-    );
-  }
-
   const closestPeople = people
     .filter((person) => matchesQuery(person.name, query))
     .sort((first, second) => second.closeness - first.closeness)
     .slice(0, MAX_PERSON_COUNT);
+
   return (
     <Stack gap="sm">
       {people.length > MAX_PERSON_COUNT && (
@@ -82,28 +81,58 @@ export function DestinationList({ kind, onSelect }: DestinationListProps): React
         />
       )}
       <RowGroup>
-        {kind === "idea" &&
-          renderRow(
-            "idea-bank",
-            t("linkImport.share.noPerson"),
-            <IconTile icon={Lightbulb} hue="amber" />,
-            {
+        {kind === "idea" && (
+          <DestinationRow
+            title={t("linkImport.share.noPerson")}
+            leading={<IconTile icon={Lightbulb} hue="amber" />}
+            destination={{
               kind,
               personId: null,
               name: t("linkImport.share.destinations.ideaBank"),
-            },
-          )}
-        {closestPeople.map((person) =>
-          renderRow(person.id, person.name, <PersonAvatar person={person} />, {
-            kind,
-            personId: person.id,
-            name: t(`linkImport.share.destinations.${kind}`, { name: person.name }),
-          }),
+            }}
+            onSelect={onSelect}
+          />
         )}
+        {closestPeople.map((person) => (
+          <DestinationRow
+            key={person.id}
+            title={person.name}
+            leading={<PersonAvatar person={person} />}
+            destination={{
+              kind,
+              personId: person.id,
+              name: t(`linkImport.share.destinations.${kind}`, { name: person.name }),
+            }}
+            onSelect={onSelect}
+          />
+        ))}
       </RowGroup>
       {kind === "like" && people.length === 0 && (
         <Text tone="secondary">{t("linkImport.share.noPeople")}</Text>
       )}
     </Stack>
+  );
+}
+
+type DestinationRowProps = SelectionProps & {
+  title: string;
+  leading: ReactNode;
+  destination: Destination;
+};
+
+function DestinationRow({ destination, onSelect, ...rowProps }: DestinationRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row
+      {...rowProps}
+      trailingControl={
+        <Button
+          variant="tinted"
+          label={t("common.save")}
+          accessibilityLabel={t("linkImport.share.saveTo", { destination: destination.name })}
+          onPress={() => onSelect(destination)}
+        />
+      }
+    />
   );
 }

@@ -45,6 +45,7 @@ export function LinkImportStatus({ lookup }: Pick<LinkImport, "lookup">): ReactE
         <Row
           title={t(`linkImport.${status}`, { host: getDisplayHost(lookup.url) })}
           subtitle={t(`linkImport.${status}Hint`)}
+          maxLineCount={0}
           leading={
             <IconTile {...TILES_BY_STATUS[status]} size={photo ? 64 : undefined} photo={photo} />
           }

@@ -83,8 +83,10 @@ function PreviewRow({ wish }: { wish: Wish }): ReactElement {
       maxLineCount={0}
       leading={<WishTile wish={wish} size={80} />}
     >
-      <Stack gap="xs" align="flex-start">
-        <WishPriority wish={wish} />
+      <Stack gap="xs">
+        <Inline>
+          <WishPriority wish={wish} />
+        </Inline>
         {url !== null && (
           <Button
             variant="tinted"

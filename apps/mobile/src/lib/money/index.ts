@@ -1,3 +1,3 @@
 export { CURRENCIES, isCurrencyCode } from "./currencies";
 export { formatAmountInput, formatMoney } from "./formatMoney";
-export { type Money, type MoneyError, parseMoney } from "./parseMoney";
+export { type Money, parseMoney } from "./parseMoney";

@@ -11,8 +11,7 @@ export type Money = {
   currency: string;
 };
 
-export type MoneyError =
-  "invalid" | "ambiguousAmount" | "ambiguousCurrency" | "tooPrecise" | "tooLarge";
+type MoneyError = "invalid" | "ambiguousAmount" | "ambiguousCurrency" | "tooPrecise" | "tooLarge";
 
 export type MoneyParseResult =
   { money: Money; error?: never } | { money?: never; error: MoneyError };
