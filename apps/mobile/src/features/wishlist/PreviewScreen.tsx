@@ -79,7 +79,12 @@ function PreviewRow({ wish }: { wish: Wish }): ReactElement {
   return (
     <Row
       title={wish.title}
-      subtitle={joinDetails(formatPrice(wish), canBeSplit(wish) && t("wishlist.canBeSplit"), note)}
+      subtitle={joinDetails(
+        formatPrice(wish),
+        canBeSplit(wish) && t("wishlist.canBeSplit"),
+        url && getDisplayHost(url),
+        note,
+      )}
       maxLineCount={0}
       leading={<WishTile wish={wish} size={80} />}
     >
@@ -91,8 +96,7 @@ function PreviewRow({ wish }: { wish: Wish }): ReactElement {
           <Button
             variant="tinted"
             icon={ExternalLink}
-            label={getDisplayHost(url)}
-            accessibilityLabel={t("wishlist.wish.openShop", { host: getDisplayHost(url) })}
+            label={t("wishlist.preview.viewInShop")}
             onPress={() => browser.openLink(url)}
           />
         )}

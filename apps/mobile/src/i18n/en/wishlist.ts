@@ -74,6 +74,7 @@ export const wishlist = {
     action: "Preview",
     actionHint: "See what guests see, without spoilers",
     barTitle: "Preview",
+    viewInShop: "View in shop",
     owner: "{{name}}'s wishlist",
     note: "Guests also see what's reserved. You never do.",
     emptyTitle: "No wishes yet",
