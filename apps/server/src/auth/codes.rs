@@ -80,6 +80,10 @@ pub async fn send_code(
         .count_request(state, email.as_str())
         .await?;
     let code = format!("{:06}", rand::random_range(0..1_000_000));
+    // The code is stored after it is sent, so that a mail outage leaves the earlier code valid.
+    let mail = purpose.create_mail(email, &code);
+    (state.mailer.send_mail(mail).await)
+        .map_err(|error| ApiError::from_cause(ErrorCode::MailUnavailable, error))?;
     sqlx::query!(
         "INSERT INTO verification_codes (purpose, email, code_hash, expires_at)
          VALUES ($1, $2, $3, now() + make_interval(mins => $4))
@@ -92,11 +96,7 @@ pub async fn send_code(
     )
     .execute(&state.pool)
     .await?;
-    let result = state
-        .mailer
-        .send_mail(purpose.create_mail(email, &code))
-        .await;
-    result.map_err(|error| ApiError::from_cause(ErrorCode::MailUnavailable, error))
+    Ok(())
 }
 
 /// Counts one attempt, and fails with `invalid_code` unless `code` is the current one.
