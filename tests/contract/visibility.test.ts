@@ -113,6 +113,50 @@ describeContract("visibility", (server) => {
     expect(await findPulledRow(partner, task.id)).toMatchObject(SHARED);
   });
 
+  test("an omitted assigneeId keeps the assignment", async () => {
+    const task = await createRow(owner, "tasks", { assigneeId: partner.user.id });
+
+    const { data } = await sendPut(owner, "tasks", task, { done: true });
+
+    expect(data).toMatchObject({ done: true, assigneeId: partner.user.id });
+  });
+
+  test("a null assigneeId clears the assignment", async () => {
+    const task = await createRow(owner, "tasks", { assigneeId: partner.user.id });
+
+    const { data } = await sendPut(owner, "tasks", task, { assigneeId: null });
+
+    expect(data).toMatchObject({ ...SHARED, assigneeId: null });
+  });
+
+  test("an edit of an outdated assigned task does not share it again", async () => {
+    const task = await createRow(owner, "tasks", { assigneeId: partner.user.id });
+    await sendPut(owner, "tasks", task, { visibility: "private" });
+
+    const { data } = await sendPut(owner, "tasks", task, { done: true });
+
+    expect(data).toMatchObject({ done: true, visibility: "private", assigneeId: null });
+  });
+
+  test("the partner's promise stays editable after its person is unshared", async () => {
+    const person = await createRow(owner, "people", SHARED);
+    const promise = await createRow(partner, "promises", { ...SHARED, personId: person.id });
+    await sendPut(owner, "people", person, { visibility: "private" });
+
+    const { data } = await sendPut(owner, "promises", promise, { bought: true });
+
+    expect(data).toMatchObject({ ...SHARED, bought: true, personId: person.id });
+  });
+
+  test("the partner's idea cannot be moved under a private person", async () => {
+    const person = await createRow(owner, "people");
+    const idea = await createRow(partner, "gift-ideas", SHARED);
+
+    const request = sendPut(owner, "gift-ideas", idea, { personId: person.id });
+
+    expect(await getOutcome(request)).toBe("422 private_parent");
+  });
+
   test("a private goal's task cannot be assigned to the partner", async () => {
     const goal = await createRow(owner, "goals");
 

@@ -81,7 +81,12 @@ export type NewRowFields<Resource extends ResourceName> = Partial<RowFields<Reso
   Omit<RowFields<Resource>, keyof (typeof ROW_DEFAULTS)[Resource]>;
 
 /** Fields that grant or restrict access. A write that omits one keeps its stored value. */
-export const ACCESS_FIELDS: readonly string[] = ["visibility", "sharingEnabled", "revoked"];
+export const ACCESS_FIELDS: readonly string[] = [
+  "visibility",
+  "sharingEnabled",
+  "revoked",
+  "assigneeId",
+];
 
 /**
  * What deleting the `target` row does to a row that references it:

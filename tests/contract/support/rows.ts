@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { ResourceName } from "@keepdear/api";
+import { ACCESS_FIELDS, type ResourceName } from "@keepdear/api";
 import type { AxiosResponse } from "axios";
 import { type Account, getResponseBody } from "../../support/client";
 
@@ -68,12 +68,9 @@ export function sendPut(
   row: Fields,
   changes: Fields = {},
 ): Promise<AxiosResponse> {
-  const {
-    id = randomUUID(),
-    visibility: _visibility,
-    sharingEnabled: _sharingEnabled,
-    ...fields
-  } = row;
+  const { id = randomUUID(), ...fields } = Object.fromEntries(
+    Object.entries(row).filter(([field]) => !ACCESS_FIELDS.includes(field)),
+  );
   return account.http.put(`/v1/${resource}/${id}`, { ...fields, updatedAt: LATER, ...changes });
 }
 

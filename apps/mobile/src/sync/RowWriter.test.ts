@@ -1,4 +1,5 @@
 import { setUpDevices } from "@keepdear/dev/testing/setUpDevices";
+import { getRequestBody } from "./writes";
 
 const fixture = setUpDevices();
 const MUM = { name: "Mum", relation: "parent", closeness: 5 };
@@ -53,6 +54,16 @@ test("an offline rename does not turn sharing back on", async () => {
   expect(fixture.server.listRows("wishlists")).toMatchObject([
     { title: "Renamed", sharingEnabled: false },
   ]);
+});
+
+test("an edit of a task does not send its unchanged assignee", async () => {
+  const { account } = await fixture.createDevice();
+  const { id } = account.writer.createRow("tasks", { title: "Call", assigneeId: account.userId });
+
+  account.writer.updateRow("tasks", id, { done: true, assigneeId: account.userId });
+
+  const bodies = account.replica.store.getState().unsentWrites.map(getRequestBody);
+  expect(bodies.map((body) => "assigneeId" in body)).toEqual([true, false]);
 });
 
 test("deleting a person removes their ideas at once", async () => {

@@ -85,6 +85,7 @@ impl Resource for GiftIdea {
         write: &mut PendingWrite<'_, Self>,
     ) -> ApiResult<()> {
         apply_default_currency(&mut self.currency, self.price.is_some());
-        restrict_to_shared_person(connection, write, self.person_id).await
+        let stored_person_id = write.stored.and_then(|stored| stored.person_id);
+        restrict_to_shared_person(connection, write, self.person_id, stored_person_id).await
     }
 }

@@ -34,10 +34,13 @@ pub async fn assign_share_token(
 }
 
 /// Keeps a gift idea or promise private while it is under a private person of the author.
+///
+/// The partner's row stays shared, and cannot be moved under such a person.
 pub async fn restrict_to_shared_person<R>(
     connection: &mut PgConnection,
     write: &mut PendingWrite<'_, R>,
     person_id: Option<Uuid>,
+    stored_person_id: Option<Uuid>,
 ) -> ApiResult<()> {
     let Some(person_id) = person_id.filter(|_| write.shared) else {
         return Ok(());
@@ -50,11 +53,13 @@ pub async fn restrict_to_shared_person<R>(
     )
     .fetch_optional(connection)
     .await?;
-    if private_person.is_some() {
-        if write.owner_id != author_id {
-            return Err(ApiError::from(ErrorCode::PrivateParent).with_field("personId"));
-        }
+    if private_person.is_none() {
+        return Ok(());
+    }
+    if write.owner_id == author_id {
         write.shared = false;
+    } else if stored_person_id != Some(person_id) {
+        return Err(ApiError::from(ErrorCode::PrivateParent).with_field("personId"));
     }
     Ok(())
 }

@@ -7,7 +7,7 @@ use uuid::Uuid;
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     sync::{Parent, PendingWrite, Reference, Resource, ResourceKind, Sharing},
-    values::{CalendarDate, Title},
+    values::{CalendarDate, Title, deserialize_present},
 };
 
 #[derive(Clone, Serialize, Deserialize, ToSchema)]
@@ -17,7 +17,10 @@ pub struct Task {
     pub stage_id: Option<Uuid>,
     pub date_event_id: Option<Uuid>,
     pub title: Title,
-    pub assignee_id: Option<Uuid>,
+    /// Keeps its stored value if omitted, because a new assignment to the partner shares the task.
+    #[serde(default, deserialize_with = "deserialize_present")]
+    #[schema(value_type = Option<Uuid>)]
+    pub assignee_id: Option<Option<Uuid>>,
     pub due_date: Option<CalendarDate>,
     pub done: bool,
 }
@@ -52,7 +55,7 @@ impl Resource for Task {
             self.stage_id,
             self.date_event_id,
             self.title as _,
-            self.assignee_id,
+            self.assignee_id.flatten(),
             self.due_date as _,
             self.done,
         )
@@ -103,14 +106,17 @@ impl Task {
         Ok(())
     }
 
-    /// Clears an assignment to a former partner, which a device can have queued before unlinking.
+    /// Keeps an omitted assignment, and clears one to a former partner, which a device can have
+    /// queued before unlinking.
     async fn resolve_assignee(
         &mut self,
         connection: &mut PgConnection,
         write: &PendingWrite<'_, Self>,
     ) -> ApiResult<()> {
         let member_ids = write.access.get_member_ids();
-        let Some(assignee_id) = self.assignee_id.take_if(|id| !member_ids.contains(id)) else {
+        let stored_id = write.stored.and_then(|stored| stored.assignee_id.flatten());
+        let resolved_id = self.assignee_id.get_or_insert(stored_id);
+        let Some(assignee_id) = resolved_id.take_if(|id| !member_ids.contains(id)) else {
             return Ok(());
         };
         let former_couple = sqlx::query!(
@@ -131,7 +137,10 @@ impl Task {
 
     /// A new assignment to the partner shares the task. Unsharing the task ends an existing one.
     fn share_with_assignee(&self, write: &mut PendingWrite<'_, Self>) -> ApiResult<()> {
-        let is_for_partner = self.assignee_id.is_some_and(|id| id != write.owner_id);
+        let is_for_partner = self
+            .assignee_id
+            .flatten()
+            .is_some_and(|id| id != write.owner_id);
         let is_new = write
             .stored
             .is_none_or(|stored| stored.assignee_id != self.assignee_id);

@@ -59,3 +59,10 @@ pub(crate) use {implement_schema, validated_type};
 pub fn get_true() -> bool {
     true
 }
+
+/// With `#[serde(default)]`, distinguishes an omitted field (`None`) from null (`Some(None)`).
+pub fn deserialize_present<'de, D: serde::Deserializer<'de>, T: serde::Deserialize<'de>>(
+    deserializer: D,
+) -> Result<Option<T>, D::Error> {
+    T::deserialize(deserializer).map(Some)
+}
