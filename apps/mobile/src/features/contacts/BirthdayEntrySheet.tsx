@@ -1,7 +1,8 @@
-import { Inline, Stack } from "@keepdear/design-system";
+import { Inline, Stack, useIsLargeText } from "@keepdear/design-system";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { createIntegerSchema, FormSheet, FormTextField, useSchemaForm } from "../../forms";
 import { i18n } from "../../i18n/i18n";
@@ -19,6 +20,7 @@ type BirthdayEntrySheetProps = { contact: NamedBirthday; onSave(birthday: Birthd
 /** Takes digits, because a calendar needs many taps to reach a year of birth. */
 export function BirthdayEntrySheet({ contact, onSave }: BirthdayEntrySheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { locale } = useFormatters();
   const form = useSchemaForm(createSchema(useToday()), formatBirthday(contact.birthday));
   const [firstPart, secondPart] = listDayAndMonth(locale);
@@ -44,9 +46,9 @@ export function BirthdayEntrySheet({ contact, onSave }: BirthdayEntrySheetProps)
       subtitle={t("contacts.birthday.hint")}
       onSubmit={(birthday) => onSave(birthday)}
     >
-      <Inline gap="sm" align="flex-start">
+      <Inline gap="sm" align="flex-start" isWrapping>
         {([firstPart, secondPart, "year"] as const).map((part) => (
-          <Stack key={part} isFlexible>
+          <Stack key={part} isFlexible style={isLargeText && styles.wideField}>
             <FormTextField
               control={form.control}
               name={part}
@@ -97,3 +99,5 @@ function listDayAndMonth(locale: string): ["day", "month"] | ["month", "day"] {
   const firstPart = parts.find(({ type }) => type === "day" || type === "month");
   return firstPart?.type === "month" ? ["month", "day"] : ["day", "month"];
 }
+
+const styles = StyleSheet.create({ wideField: { minWidth: "40%" } });

@@ -1,5 +1,14 @@
 import type { Row } from "@keepdear/api";
-import { Icon, PageHeading, Stack, sizes, spacing, Text, Touchable } from "@keepdear/design-system";
+import {
+  Icon,
+  PageHeading,
+  Stack,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from "@keepdear/design-system";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
@@ -15,26 +24,32 @@ import { usePersonSheet } from "./PersonSheet";
 import { ClosenessRating, usePersonSummary } from "./personParts";
 
 const AVATAR_SIZE = 72;
+/** A longer name gets the full width, under the avatar. */
+const MAX_INLINE_NAME_LENGTH = 26;
 
 type PersonProps = { person: Row<"people"> };
 
 export function PersonHeading({ person }: PersonProps): ReactElement {
   const { t } = useTranslation();
   const openPersonSheet = usePersonSheet();
+  const isStacked = useIsLargeText() || person.name.length > MAX_INLINE_NAME_LENGTH;
+  const avatar = (
+    <Touchable
+      aria-label={t("people.form.editLabel", { name: person.name })}
+      style={isStacked && styles.stackedAvatar}
+      onPress={() => openPersonSheet({ person })}
+    >
+      <PersonAvatar person={person} size={AVATAR_SIZE} />
+    </Touchable>
+  );
   return (
     <Stack>
       <PageHeading
         title={person.name}
         subtitle={usePersonSummary(person)}
         subtitleAccessory={<ClosenessRating level={person.closeness} />}
-        leading={
-          <Touchable
-            aria-label={t("people.form.editLabel", { name: person.name })}
-            onPress={() => openPersonSheet({ person })}
-          >
-            <PersonAvatar person={person} size={AVATAR_SIZE} />
-          </Touchable>
-        }
+        leading={!isStacked && avatar}
+        overline={isStacked && avatar}
       />
       <NextCountdown person={person} />
     </Stack>
@@ -60,6 +75,7 @@ function NextCountdown({ person }: PersonProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  stackedAvatar: { alignSelf: "flex-start", marginBottom: spacing.sm },
   countdown: {
     flexDirection: "row",
     flexWrap: "wrap",

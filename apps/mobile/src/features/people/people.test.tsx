@@ -86,6 +86,19 @@ describe("a person's page", () => {
     );
   });
 
+  test("stores a chosen photo under that person", async () => {
+    const { server, seeded } = await openMum();
+
+    await pressControl("Edit Mum");
+    await pressControl("Add a photo");
+    await pressControl("Choose a photo");
+    await screen.findByText("Change photo");
+    await pressControl("Save");
+    await advanceTimers(1_000);
+
+    expect(server.listRows("photos")).toMatchObject([{ personId: seeded.mum.id, uploaded: true }]);
+  });
+
   test("offers neither sharing nor deletion for the partner's person", async () => {
     await renderApp({
       seed: (context) =>

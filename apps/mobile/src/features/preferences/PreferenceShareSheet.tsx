@@ -75,14 +75,14 @@ function PreferenceShareSheet({ person: { id, name } }: { person: Row<"people"> 
 
   return (
     <Sheet title={t("preferences.share.action")} footer={footer}>
+      {isCreationPending && <Banner kind="offline" message={t("preferences.share.notLiveYet")} />}
+      {isRevocationPending && <Banner kind="offline" message={t("preferences.share.stillLive")} />}
       <Text tone="secondary">{t("preferences.share.intro", { name })}</Text>
       {url === null ? (
         <Banner icon={Lock} message={t("preferences.share.privacy")} />
       ) : (
         <LinkCard url={url} copyLabel={t("preferences.share.copy")} onCopy={() => copyLink(url)} />
       )}
-      {isCreationPending && <Banner kind="offline" message={t("preferences.share.notLiveYet")} />}
-      {isRevocationPending && <Banner kind="offline" message={t("preferences.share.stillLive")} />}
     </Sheet>
   );
 }
