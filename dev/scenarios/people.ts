@@ -54,6 +54,14 @@ export const scenarios: Record<string, Seed> = {
       value: "EU 41, or 42 with thick socks",
     });
   },
+  "contacts-300"({ services }) {
+    const contacts = Array.from({ length: 300 }, (_, index) => ({
+      id: String(index),
+      name: getName(index),
+      birthday: { year: 1990, month: (index % 12) + 1, day: (index % 28) + 1 },
+    }));
+    services.contacts.setContacts(contacts);
+  },
   async contacts(context) {
     await seedSampleAccount(context);
     context.services.contacts.setContacts(CONTACTS);

@@ -40,6 +40,13 @@ for (const personCount of [1, 12, 150]) {
   });
 }
 
+test("a zoomed-out map", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, scenario: "people-150" });
+  await selectTab(page, "Map");
+  await pressButton(page, "Zoom out");
+  await capture("people-map-zoomed-out");
+});
+
 test("a person's tabs and sheets", async ({ page, openApp, capture }) => {
   await openApp({ ...launchOptions, scenario: "sample" });
   await pressButton(page, /^Mum/);
@@ -96,8 +103,8 @@ test("importing contacts", async ({ page, openApp, capture }) => {
   await expect(page.getByText("Amara Okafor")).toBeVisible();
   await capture("contacts-review");
   await pressButton(page, "Birthday of Cleo Marchetti");
-  await expect(page.getByLabel("Month", { exact: true })).toBeFocused();
-  await page.keyboard.type("02311990", { delay: 80 });
+  await expect(page.getByLabel("Day", { exact: true })).toBeFocused();
+  await page.keyboard.type("31021990", { delay: 80 });
   await pressButton(page, "Save");
   await expect(page.getByText("That month is shorter.")).toBeVisible();
   await capture("contacts-birthday");
@@ -110,6 +117,25 @@ test("denied contacts", async ({ page, openApp, capture }) => {
   await pressButton(page, "Continue");
   await expect(page.getByText("can't see your contacts")).toBeVisible();
   await capture("contacts-denied");
+});
+
+test("an empty address book", async ({ page, openApp, capture }) => {
+  await openApp({ ...launchOptions, path: "/people/import", scenario: "empty" });
+  await pressButton(page, "Continue");
+  await expect(page.getByText("No contacts here")).toBeVisible();
+  await capture("contacts-empty");
+});
+
+test("an import in progress", async ({ page, openApp, capture }) => {
+  await page.clock.install();
+  await openApp({ ...launchOptions, path: "/people/import", scenario: "contacts-300" });
+  await pressButton(page, "Continue");
+  await expect(page.getByText("Import 300 people")).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await pressButton(page, "Import 300 people");
+  await page.clock.runFor(4);
+  await expect(page.getByText("Adding your people")).toBeVisible();
+  await capture("contacts-progress");
 });
 
 test("searching", async ({ page, openApp, capture }) => {
