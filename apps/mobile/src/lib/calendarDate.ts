@@ -28,6 +28,11 @@ export function isCalendarDate(text: string): boolean {
   return parseDate(text).format(DATE_PATTERN) === text;
 }
 
+/** Earlier first. On Hermes, `localeCompare` would make a platform call for each pair. */
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function getDateParts(date: CalendarDate): DateParts {
   const parsedDate = parseDate(date);
   return { year: parsedDate.year(), month: parsedDate.month() + 1, day: parsedDate.date() };
@@ -44,7 +49,10 @@ export function createDate({ year, month, day }: DateParts): CalendarDate {
 
 /** Moves `date` to `year`. 29 February becomes 28 February in a common year. */
 export function setYear(date: CalendarDate, year: number): CalendarDate {
-  return createDate({ ...getDateParts(date), year });
+  // This runs for every yearly date on each edit, so only 29 February is parsed.
+  const monthDay = date.slice(-"-MM-DD".length);
+  if (monthDay === "-02-29") return createDate({ year, month: 2, day: 29 });
+  return String(year).padStart(4, "0") + monthDay;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

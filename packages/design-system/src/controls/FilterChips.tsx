@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../theme/metrics";
 import { Chip } from "./Chip";
 import type { ChoiceProps } from "./choice";
 
+/** Virtualised, because there can be an option for every person. */
 export function FilterChips<Value extends string | number | null>({
   label,
   options,
@@ -11,29 +12,34 @@ export function FilterChips<Value extends string | number | null>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <ScrollView
+    <FlatList
       horizontal
       role="radiogroup"
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
+      style={styles.list}
       contentContainerStyle={styles.content}
-    >
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ScrollView>
+      data={options}
+      extraData={value}
+      keyExtractor={(option) => String(option.value)}
+      windowSize={5}
+      renderItem={({ item: option }) => (
+        <View style={styles.cell}>
+          <Chip
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
-  content: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
+  content: { paddingLeft: sizes.gutter, paddingRight: sizes.gutter - spacing.sm },
+  cell: { paddingRight: spacing.sm },
 });

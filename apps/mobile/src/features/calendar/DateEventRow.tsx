@@ -1,6 +1,6 @@
 import { Row } from "@keepdear/design-system";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { CalendarDate } from "../../lib/calendarDate";
 import { joinDetails } from "../../lib/text";
@@ -25,7 +25,7 @@ type DateEventRowProps = {
 };
 
 /** A press opens the date, and a long press its form. */
-export function DateEventRow(props: DateEventRowProps): ReactElement {
+export const DateEventRow = memo(function DateEventRow(props: DateEventRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -51,4 +51,4 @@ export function DateEventRow(props: DateEventRowProps): ReactElement {
       onLongPress={() => openDateEventSheet({ event })}
     />
   );
-}
+});

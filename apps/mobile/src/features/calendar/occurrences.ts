@@ -2,6 +2,7 @@ import type { Row } from "@keepdear/api";
 import {
   addDays,
   type CalendarDate,
+  compareDates,
   countDaysBetween,
   getDateParts,
   setYear,
@@ -108,6 +109,7 @@ export function findPersonsNextOccurrence(
 }
 
 function compareOccurrences(first: Occurrence, second: Occurrence): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  return compareText(first.event.title, second.event.title);
+  return (
+    compareDates(first.date, second.date) || compareText(first.event.title, second.event.title)
+  );
 }

@@ -1,7 +1,7 @@
 import type { ListSection } from "@keepdear/design-system";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { addDays, type CalendarDate, getDateParts } from "../../lib/calendarDate";
+import { addDays, type CalendarDate, compareDates, getDateParts } from "../../lib/calendarDate";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRows } from "../../sync/hooks";
@@ -27,7 +27,7 @@ export function useListSections(): Section[] {
     const pastOccurrences = events
       .filter(({ repeatsYearly, date }) => !repeatsYearly && date < today)
       .map((event) => ({ event, date: event.date }))
-      .sort((first, second) => second.date.localeCompare(first.date));
+      .sort((first, second) => compareDates(second.date, first.date));
     return [...monthSections, { key: "past", label: t("calendar.past"), items: pastOccurrences }];
   }, [events, today, formatDate, t]);
 }

@@ -1,7 +1,7 @@
 import type { Row as StoredRow } from "@keepdear/api";
 import { Button, IconTile, Row } from "@keepdear/design-system";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useUndoableWrite } from "../../components/useUndoableWrite";
 import { getDisplayHost } from "../../lib/links";
@@ -23,7 +23,11 @@ type IdeaRowProps = {
   occasion?: Occasion;
 };
 
-export function IdeaRow({ idea, showsPerson = false, occasion }: IdeaRowProps): ReactElement {
+export const IdeaRow = memo(function IdeaRow({
+  idea,
+  showsPerson = false,
+  occasion,
+}: IdeaRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const openIdeaSheet = useIdeaSheet();
@@ -46,7 +50,7 @@ export function IdeaRow({ idea, showsPerson = false, occasion }: IdeaRowProps): 
       onPress={() => openIdeaSheet({ idea })}
     />
   );
-}
+});
 
 function PromiseButton({ idea, occasion }: Omit<IdeaRowProps, "showsPerson">): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { Row as StoredRow } from "@keepdear/api";
 import { CheckCircle, IconTile, Row } from "@keepdear/design-system";
 import Gift from "lucide-react-native/icons/gift";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DueDetails } from "../../components/DueDetails";
 import { useUndoableWrite } from "../../components/useUndoableWrite";
@@ -21,7 +21,7 @@ type PromiseRowProps = {
   showsDueDate?: boolean;
 };
 
-export function PromiseRow({
+export const PromiseRow = memo(function PromiseRow({
   promise,
   showsPerson = false,
   showsDueDate = true,
@@ -71,4 +71,4 @@ export function PromiseRow({
       onPress={() => openPromiseSheet({ promise })}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Row } from "@keepdear/api";
-import type { CalendarDate } from "../../lib/calendarDate";
+import { type CalendarDate, compareDates } from "../../lib/calendarDate";
 
 export const PROMISE_FILTERS = ["open", "overdue", "done"] as const;
 
@@ -16,6 +16,6 @@ export function filterPromises(
     .filter(({ done, dueDate }) =>
       filter === "done" ? done : !done && (filter === "open" || dueDate < today),
     )
-    .sort((first, second) => getDate(first).localeCompare(getDate(second)));
+    .sort((first, second) => compareDates(getDate(first), getDate(second)));
   return filter === "done" ? matches.reverse() : matches;
 }

@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../components/BackBar";
 import { SyncBanner } from "../../components/SyncBanner";
+import { compareDates } from "../../lib/calendarDate";
 import { useIsFirstLoad, usePullToRefresh, useRows, useTable } from "../../sync/hooks";
 import { listRowsBy } from "../../sync/selectors";
 import { GoalRow } from "./GoalRow";
@@ -20,7 +21,7 @@ export function GoalsScreen(): ReactElement {
   const openSheet = useSheet();
   const tasks = useTable("tasks");
   const goals = [...useRows("goals")].sort((first, second) =>
-    (first.deadline ?? NO_DEADLINE).localeCompare(second.deadline ?? NO_DEADLINE),
+    compareDates(first.deadline ?? NO_DEADLINE, second.deadline ?? NO_DEADLINE),
   );
   const isReached = ({ id }: Row<"goals">): boolean =>
     getProgress(listRowsBy(tasks, "goalId", id)).ratio === 1;

@@ -1,5 +1,5 @@
 import type { Row } from "@keepdear/api";
-import { addDays, type CalendarDate } from "../../lib/calendarDate";
+import { addDays, type CalendarDate, compareDates } from "../../lib/calendarDate";
 
 const DAYS_PER_WEEK = 7;
 /** Sorts after every real date. */
@@ -19,7 +19,7 @@ export function groupHomeTasks(tasks: readonly Task[], today: CalendarDate): Hom
   const weekEnd = addDays(today, DAYS_PER_WEEK);
   const getDueDate = (task: Task): CalendarDate => task.dueDate ?? NO_DUE_DATE;
   const sortedTasks = [...tasks].sort((first, second) =>
-    getDueDate(first).localeCompare(getDueDate(second)),
+    compareDates(getDueDate(first), getDueDate(second)),
   );
   return {
     thisWeek: sortedTasks.filter((task) => getDueDate(task) <= weekEnd),

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../components/BackBar";
 import { SyncBanner } from "../../components/SyncBanner";
-import { getDateParts } from "../../lib/calendarDate";
+import { compareDates, getDateParts } from "../../lib/calendarDate";
 import { useIsFirstLoad, usePullToRefresh, useRows } from "../../sync/hooks";
 import { AlbumSheet } from "./AlbumSheet";
 import { AlbumTile } from "./AlbumTile";
@@ -15,7 +15,7 @@ export function MemoriesScreen(): ReactElement {
   const { t } = useTranslation();
   const openSheet = useSheet();
   const albums = [...useRows("albums")].sort((first, second) =>
-    second.date.localeCompare(first.date),
+    compareDates(second.date, first.date),
   );
   const years = [...new Set(albums.map(({ date }) => String(getDateParts(date).year)))];
   const addAction = { label: t("memories.add"), onPress: () => openSheet(() => <AlbumSheet />) };

@@ -1,13 +1,17 @@
 import type { Row as StoredRow } from "@keepdear/api";
 import { Row } from "@keepdear/design-system";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { PersonAvatar } from "./PersonAvatar";
 import { ClosenessRating, usePersonSummary } from "./personParts";
 import { usePersonMenu } from "./usePersonMenu";
 
 /** A press opens the person, and a long press their menu. */
-export function PersonRow({ person }: { person: StoredRow<"people"> }): ReactElement {
+export const PersonRow = memo(function PersonRow({
+  person,
+}: {
+  person: StoredRow<"people">;
+}): ReactElement {
   const openMenu = usePersonMenu(person);
   return (
     <Row
@@ -19,4 +23,4 @@ export function PersonRow({ person }: { person: StoredRow<"people"> }): ReactEle
       onLongPress={openMenu}
     />
   );
-}
+});

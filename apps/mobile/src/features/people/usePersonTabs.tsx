@@ -6,6 +6,7 @@ import Gift from "lucide-react-native/icons/gift";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { compareDates } from "../../lib/calendarDate";
 import { useToday } from "../../lib/useToday";
 import { useRowsBy } from "../../sync/hooks";
 import { DateEventRow } from "../calendar/DateEventRow";
@@ -79,7 +80,7 @@ function useDatesTab(personId: string): ListTab {
   const upcomingEvents = listUpcomingOccurrences(events, today).map(({ event }) => event);
   const pastEvents = events
     .filter((event) => getNextOccurrence(event, today) === null)
-    .sort((first, second) => second.date.localeCompare(first.date));
+    .sort((first, second) => compareDates(second.date, first.date));
   const renderEvent = (event: Row<"date-events">): ReactElement => (
     <DateEventRow key={event.id} event={event} showsPerson={false} />
   );

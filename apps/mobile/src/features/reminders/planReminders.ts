@@ -4,6 +4,7 @@ import {
   addDays,
   addMonths,
   type CalendarDate,
+  compareDates,
   formatCalendarDate,
   getDateInTimeZone,
 } from "../../lib/calendarDate";
@@ -70,7 +71,7 @@ function listCandidates(input: PlanInput, period: Period): Candidate[] {
     ...listTaskCandidates(input),
   ]
     .filter(({ date }) => date >= period.start && date <= period.end)
-    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+    .sort((first, second) => compareDates(first.date, second.date));
 }
 
 function listEventCandidates({ tables, locale }: PlanInput, { start, end }: Period): Candidate[] {

@@ -1,6 +1,6 @@
 import type { Row as StoredRow } from "@keepdear/api";
 import { Avatar, CheckCircle, getHueForId, Row } from "@keepdear/design-system";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DueDetails } from "../../components/DueDetails";
 import { useServices } from "../../services/ServicesContext";
@@ -17,7 +17,10 @@ type TaskRowProps = {
   showsParent?: boolean;
 };
 
-export function TaskRow({ task, showsParent = false }: TaskRowProps): ReactElement {
+export const TaskRow = memo(function TaskRow({
+  task,
+  showsParent = false,
+}: TaskRowProps): ReactElement {
   const writer = useWriter();
   const { haptics } = useServices();
   const openTaskSheet = useTaskSheet();
@@ -45,7 +48,7 @@ export function TaskRow({ task, showsParent = false }: TaskRowProps): ReactEleme
       onPress={() => openTaskSheet({ task })}
     />
   );
-}
+});
 
 function AssigneeAvatar({ assigneeId }: { assigneeId: string }): ReactElement | null {
   const { t } = useTranslation();
