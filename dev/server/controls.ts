@@ -1,5 +1,5 @@
 import type { ResourceName, Row, Schemas } from "@keepdear/api";
-import { addMessage, addPurchase, linkUsers, unlinkCouple } from "./couples";
+import { addMessage, addPurchase, linkUsers, openInvite, unlinkCouple } from "./couples";
 import { throwError } from "./errors";
 import { addPledge, type PledgeRequest } from "./guest/reservations";
 import { createSession, revokeAllSessions } from "./sessions";
@@ -25,6 +25,8 @@ export type StateControls = {
   seedProduct(url: string, product: Partial<Schemas["ProductExtraction"]>): void;
   /** Makes Apple sign-in accept `identityToken`. */
   seedAppleIdentity(identityToken: string, email: string): void;
+  /** Returns the invite code. */
+  createInvite(inviterId: string): string;
   /** Given a `plan`, `payerId` also buys it. */
   linkCouple(payerId: string, partnerId: string, plan?: Schemas["Plan"]): void;
   unlinkCouple(userId: string): void;
@@ -65,6 +67,7 @@ export function createStateControls(state: ServerState): StateControls {
       ),
     seedProduct: (url, product) => void state.products.set(url, product),
     seedAppleIdentity: (identityToken, email) => void state.appleEmails.set(identityToken, email),
+    createInvite: (inviterId) => openInvite(state, inviterId).code,
     linkCouple(payerId, partnerId, plan) {
       linkUsers(state, [payerId, partnerId]);
       if (plan) addPurchase(state, payerId, plan);

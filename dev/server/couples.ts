@@ -1,9 +1,24 @@
 import type { OutgoingMessage, Schemas } from "@keepdear/api";
 import { throwError } from "./errors";
-import { type Couple, DAY_MS, type ServerState } from "./state";
+import { type Couple, DAY_MS, type Invite, type ServerState } from "./state";
 import { restrictVisibility } from "./sync/storeChanges";
 
 const PLAN_DURATIONS_MS = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS, lifetime: Infinity };
+
+/** Returns the user's open invite, or a new one. */
+export function openInvite(state: ServerState, inviterId: string): Invite {
+  if (state.findCouple(inviterId)) throwError(409, "already_linked");
+  const invite = state.findOpenInvite(inviterId) ?? {
+    code: state.createToken("KD0000"),
+    coupleId: state.createId(),
+    inviterId,
+    expiresAt: state.getTime() + DAY_MS,
+    isUsed: false,
+  };
+  state.invites.set(invite.code, invite);
+  state.notifyMembers(inviterId);
+  return invite;
+}
 
 export function linkUsers(
   state: ServerState,

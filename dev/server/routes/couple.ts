@@ -1,9 +1,9 @@
-import { linkUsers, unlinkCouple } from "../couples";
+import { linkUsers, openInvite, unlinkCouple } from "../couples";
 import { describeCouple, describeInvite } from "../describeCouple";
 import { throwError, throwNotFound } from "../errors";
 import { defineRoute, type RouteContext } from "../router";
 import { requireUser } from "../sessions";
-import { DAY_MS, type Invite } from "../state";
+import type { Invite } from "../state";
 
 function requireJoinableInvite(request: RouteContext, code: string): Invite {
   const { state } = request;
@@ -25,21 +25,9 @@ export const coupleRoutes = [
     unlinkCouple(request.state, requireUser(request).id),
   ),
 
-  defineRoute("post", "/v1/couple/invites", (request) => {
-    const { state } = request;
-    const inviterId = requireUser(request).id;
-    if (state.findCouple(inviterId)) throwError(409, "already_linked");
-    const invite = state.findOpenInvite(inviterId) ?? {
-      code: state.createToken("KD0000"),
-      coupleId: state.createId(),
-      inviterId,
-      expiresAt: state.getTime() + DAY_MS,
-      isUsed: false,
-    };
-    state.invites.set(invite.code, invite);
-    state.notifyMembers(inviterId);
-    return describeInvite(invite);
-  }),
+  defineRoute("post", "/v1/couple/invites", (request) =>
+    describeInvite(openInvite(request.state, requireUser(request).id)),
+  ),
 
   defineRoute("get", "/v1/couple/invites/{code}", (request) => {
     const { inviterId } = requireJoinableInvite(request, request.path.code);

@@ -85,8 +85,9 @@ export class Account {
         else this.realtime.disconnect();
       }),
       this.realtime.subscribe(({ type }) => {
-        if (type === "auth:ok" || type === "sync:changed") void this.syncLoop.requestSync();
-        if (type === "auth:ok") void this.profile.refresh();
+        if (type !== "auth:ok" && type !== "sync:changed") return;
+        void this.syncLoop.requestSync();
+        void this.profile.refresh();
       }),
       this.profile.store.subscribe(({ user }, previous) => {
         if (user !== previous.user) this.persistSession();

@@ -10,23 +10,30 @@ export type Couple = Schemas["Couple"];
 
 const coupleSchema = z.custom<Couple | null>((value) => typeof value === "object");
 
+type ProfileState = {
+  user: User;
+  couple: Couple | null;
+  /** False until the cache or the server has said whether there is a couple. */
+  isCoupleLoaded: boolean;
+};
+
 /** The signed-in user and their couple, as last seen on the server. */
 export class Profile {
-  readonly store: StoreApi<{ user: User; couple: Couple | null }>;
+  readonly store: StoreApi<ProfileState>;
   private readonly api: ApiClient;
   private readonly storage: AccountStorage;
   /** Advances with each refresh and update, so that a slow response never replaces newer state. */
   private revision = 0;
 
   constructor(user: User, api: ApiClient, storage: AccountStorage) {
-    this.store = createStore<{ user: User; couple: Couple | null }>(() => ({ user, couple: null }));
+    this.store = createStore<ProfileState>(() => ({ user, couple: null, isCoupleLoaded: false }));
     this.api = api;
     this.storage = storage;
   }
 
   async load(): Promise<void> {
     const couple = await this.storage.readValue(COUPLE_KEY, coupleSchema);
-    this.store.setState({ couple: couple ?? null });
+    this.store.setState({ couple: couple ?? null, isCoupleLoaded: couple !== undefined });
   }
 
   /** Never rejects: after a failure the cached state stays until the next connection. */
@@ -50,8 +57,9 @@ export class Profile {
 
   setCouple(couple: Couple | null): void {
     this.revision += 1;
-    if (isEqualJson(couple, this.store.getState().couple)) return;
-    this.store.setState({ couple });
+    const state = this.store.getState();
+    if (state.isCoupleLoaded && isEqualJson(couple, state.couple)) return;
+    this.store.setState({ couple, isCoupleLoaded: true });
     this.storage.writeValue(COUPLE_KEY, couple);
   }
 

@@ -35,6 +35,11 @@ export function useCouple(): Couple | null {
   return useStore(useAccount().profile.store, ({ couple }) => couple);
 }
 
+/** False from sign-in until the server answers, while a null couple means "unknown". */
+export function useIsCoupleLoaded(): boolean {
+  return useStore(useAccount().profile.store, ({ isCoupleLoaded }) => isCoupleLoaded);
+}
+
 /** The partner, while the couple is active and has a plan. Null means solo features only. */
 export function usePartner(): Partner | null {
   const couple = useCouple();

@@ -1,4 +1,8 @@
+import { useChatLifecycle } from "../features/chat/hooks";
+import { useExpiryRefresh } from "../features/couple/useExpiryRefresh";
+import { useOwnedListRecords } from "../features/guest-wishlist/useOwnedListRecords";
 import { usePendingShare } from "../features/link-import/incomingShares";
+import { usePurchaseConfirmation } from "../features/paywall/hooks";
 import { usePhotoUploads } from "../features/photos";
 import { useReminderScheduling } from "../features/reminders";
 import { useVaultDeletion } from "../features/vault/useVaultDeletion";
@@ -11,5 +15,9 @@ export function AccountTasks(): null {
   useReminderScheduling();
   usePendingShare();
   useVaultDeletion();
+  useExpiryRefresh();
+  usePurchaseConfirmation();
+  useChatLifecycle();
+  useOwnedListRecords();
   return null;
 }

@@ -7,6 +7,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useUnreadCount } from "../features/chat/hooks";
 
 const TABS = [
   { key: "index", icon: House },
@@ -28,6 +29,7 @@ export function TabsLayout(): ReactElement {
 
 function AppTabBar({ state, emitter, navigateToTab }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
 
   function selectTab(name: string): void {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -38,7 +40,11 @@ function AppTabBar({ state, emitter, navigateToTab }: BottomTabBarProps): ReactE
 
   return (
     <TabBar
-      tabs={TABS.map((tab) => ({ ...tab, label: t(`shell.tabs.${tab.key}`) }))}
+      tabs={TABS.map((tab) => ({
+        ...tab,
+        label: t(`shell.tabs.${tab.key}`),
+        badgeCount: tab.key === "more" ? unreadCount : 0,
+      }))}
       selectedKey={state.routes[state.index]?.name}
       onSelect={selectTab}
     />

@@ -38,6 +38,8 @@ type DateEventSheetProps = {
   personId?: string;
   /** The day of a new date. */
   date?: CalendarDate;
+  /** The visibility of a new date. */
+  visibility?: DateEvent["visibility"];
   onDeleted?(): void;
 };
 
@@ -57,7 +59,13 @@ export function useDeleteDateEvent(): (event: DateEvent) => void {
     );
 }
 
-function DateEventSheet({ event, personId, date, onDeleted }: DateEventSheetProps): ReactElement {
+function DateEventSheet({
+  event,
+  personId,
+  date,
+  visibility,
+  onDeleted,
+}: DateEventSheetProps): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const today = useToday();
@@ -74,7 +82,7 @@ function DateEventSheet({ event, personId, date, onDeleted }: DateEventSheetProp
     repeatsYearly: event?.repeatsYearly ?? true,
     reminderDays: String(initial.reminderDays),
     budget: useMoneyInput(initial.budget, initial.currency),
-    visibility: initial.visibility,
+    visibility: visibility ?? initial.visibility,
   });
   const { control } = form;
   const [type, selectedPersonId, selectedDate, repeatsYearly] = useWatch({

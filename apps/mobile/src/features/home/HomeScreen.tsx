@@ -27,6 +27,7 @@ import { useIsFirstLoad, usePullToRefresh, useRows } from "../../sync/hooks";
 import { DateEventRow } from "../calendar/DateEventRow";
 import { useDateEventSheet } from "../calendar/DateEventSheet";
 import { listUpcomingOccurrences, type Occurrence } from "../calendar/occurrences";
+import { useUnreadCount } from "../chat/hooks";
 import { filterPromises, PromiseRow } from "../gifts";
 import { usePersonSheet } from "../people/PersonSheet";
 import { TaskRow } from "../tasks";
@@ -95,6 +96,7 @@ function HomeBar(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const partner = usePartner();
+  const unreadCount = useUnreadCount();
   return (
     <TitleBar
       eyebrow={formatDate(useToday(), "weekdayDayMonth")}
@@ -103,7 +105,9 @@ function HomeBar(): ReactElement {
         { icon: Search, label: t("common.search"), onPress: () => router.push("/search") },
         partner !== null && {
           icon: MessageCircle,
-          label: t("home.chat"),
+          label:
+            unreadCount > 0 ? t("chat.titleWithUnread", { count: unreadCount }) : t("chat.title"),
+          badgeCount: unreadCount,
           onPress: () => router.push("/couple/chat"),
         },
       ]}

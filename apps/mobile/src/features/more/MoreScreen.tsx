@@ -1,4 +1,4 @@
-import { IconTile, Row, RowGroup, ScrollPage, TitleBar } from "@keepdear/design-system";
+import { CountBadge, IconTile, Row, RowGroup, ScrollPage, TitleBar } from "@keepdear/design-system";
 import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import HandHeart from "lucide-react-native/icons/hand-heart";
@@ -11,6 +11,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SyncBanner } from "../../components/SyncBanner";
 import { usePullToRefresh } from "../../sync/hooks";
+import { useUnreadCount } from "../chat/hooks";
 import { useSectionSummaries } from "./useSectionSummaries";
 
 const SECTIONS = [
@@ -26,6 +27,7 @@ const SECTIONS = [
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const summaries = useSectionSummaries();
+  const unreadCount = useUnreadCount();
   return (
     <ScrollPage
       isTabRoot
@@ -40,6 +42,7 @@ export function MoreScreen(): ReactElement {
             title={t(`more.${key}.title`)}
             subtitle={summaries[key]}
             leading={<IconTile icon={icon} hue={hue} />}
+            indicator={key === "couple" && <CountBadge count={unreadCount} />}
             hasChevron
             onPress={() => router.push(href)}
           />

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useToday } from "../../lib/useToday";
 import { useCouple, useUser } from "../../session/hooks";
 import { useRows } from "../../sync/hooks";
+import { useUnreadCount } from "../chat/hooks";
 
 type SectionKey = "couple" | "ideas" | "promises" | "goals" | "memories" | "vault" | "settings";
 
@@ -27,6 +28,8 @@ export function useSectionSummaries(): Record<SectionKey, string> {
 function useCoupleSummary(): string {
   const { t } = useTranslation();
   const couple = useCouple();
+  const unreadCount = useUnreadCount();
+  if (unreadCount > 0) return t("chat.unread", { count: unreadCount });
   if (!couple) return t("more.couple.solo");
   if (!couple.partner) return t("more.couple.pending");
   const name = couple.partner.displayName;

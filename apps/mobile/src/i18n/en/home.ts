@@ -1,6 +1,5 @@
 export const home = {
   title: "Coming up",
-  chat: "Chat",
   lastTime: "Last time: {{title}}",
   ideaCount_one: "{{count}} idea",
   ideaCount_other: "{{count}} ideas",

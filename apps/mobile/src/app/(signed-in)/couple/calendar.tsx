@@ -1,0 +1,1 @@
+export { SharedCalendarScreen as default } from "../../../features/couple/shared/SharedCalendarScreen";

@@ -1,0 +1,1 @@
+export { SharedTasksScreen as default } from "../../../features/couple/shared/SharedTasksScreen";

@@ -1,0 +1,1 @@
+export { WishlistLinkScreen as default } from "../../features/guest-wishlist/WishlistLinkScreen";

@@ -1,0 +1,40 @@
+import type { Row } from "@keepdear/api";
+import { useMemo } from "react";
+import { useToday } from "../../../lib/useToday";
+import { useRows, useTable } from "../../../sync/hooks";
+import { useDateEventSheet } from "../../calendar/DateEventSheet";
+import { listUpcomingOccurrences, type Occurrence } from "../../calendar/occurrences";
+import { useOpenTasks } from "../../home/useOpenTasks";
+import { useTaskSheet } from "../../tasks";
+
+const UNDATED_SORT_KEY = "9999-99-99";
+
+export function useSharedOccurrences(): Occurrence[] {
+  const events = useRows("date-events");
+  const today = useToday();
+  return useMemo(() => {
+    const sharedEvents = events.filter(({ visibility }) => visibility === "shared");
+    return listUpcomingOccurrences(sharedEvents, today);
+  }, [events, today]);
+}
+
+/** The open tasks that both partners see, earliest due first. A goal's task needs an assignee. */
+export function useSharedTasks(): Row<"tasks">[] {
+  const goals = useTable("goals");
+  const getSortKey = ({ dueDate }: Row<"tasks">): string => dueDate ?? UNDATED_SORT_KEY;
+  return useOpenTasks()
+    .filter(({ goalId, assigneeId, visibility }) =>
+      goalId ? assigneeId && goals.get(goalId)?.visibility === "shared" : visibility === "shared",
+    )
+    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+}
+
+export function useAddSharedDate(): () => void {
+  const openDateEventSheet = useDateEventSheet();
+  return () => openDateEventSheet({ visibility: "shared" });
+}
+
+export function useAddSharedTask(assigneeId: string): () => void {
+  const openTaskSheet = useTaskSheet();
+  return () => openTaskSheet({ preset: { assigneeId, visibility: "shared" } });
+}

@@ -1,0 +1,80 @@
+export const guestWishlist = {
+  secretNote: "Reserve a gift. {{name}} won't see it in the app.",
+  offline: "You're offline. Connect to reserve a gift.",
+  stale: "This list may be out of date.",
+  notLoaded: "We couldn't load this list",
+  empty: { title: "No wishes yet", message: "They'll appear here as soon as they're added." },
+  unavailable: {
+    title: "List unavailable",
+    message: "Its owner has stopped sharing it, or the link is incomplete.",
+    reservationsNote: "You can still see and cancel what you reserved.",
+  },
+  own: {
+    title: "This is your own list",
+    message: "Reservations stay hidden from you, so the surprise is safe.",
+    action: "Open my wishlists",
+  },
+  signIn: {
+    title: "No peeking",
+    message: "This list was kept on this phone. Sign in to open it without spoiling a surprise.",
+    action: "Sign in",
+  },
+  status: {
+    available: "Available",
+    taken: "Taken",
+    splitOpen: "Split open · {{amount}} remaining",
+    splitComplete: "Taken · Split complete",
+  },
+  yours: {
+    solo: "Reserved by you",
+    split: "You chipped in {{amount}}",
+    complete: "Split complete",
+    cancelled: "This split was called off",
+  },
+  changes: {
+    changed: "{{name}} has changed this wish since you chose it.",
+    archived: "{{name}} has taken this off the list, and may have it already.",
+    deleted: "{{name}} has deleted this wish.",
+  },
+  actions: {
+    reserve: "Reserve",
+    split: "Split it",
+    chipIn: "Chip in",
+    cancelReservation: "Cancel reservation",
+    cancelPledge: "Cancel {{amount}}",
+    dismiss: "Dismiss",
+  },
+  name: "Your name",
+  email: "Email (optional)",
+  reserve: {
+    title: "Reserve this gift",
+    nameHint: "Other guests only see that it's taken",
+    emailHint: "We'll send a link for cancelling from any device",
+    submit: "Reserve in secret",
+    done: "Reserved. It's our secret",
+  },
+  pledge: {
+    title: "Split this gift",
+    noMoney:
+      "No money is taken. Those who chip in see each other's names, amounts and notes, to agree who buys.",
+    amount: "Your share",
+    amountHint: "Up to {{amount}}",
+    notPositive: "Enter an amount above zero",
+    note: "Note (optional)",
+    notePlaceholder: "Happy to order it",
+    emailHint: "We'll tell you when the split is complete",
+    submit: "Chip in",
+    done: "You're in. It's our secret",
+  },
+  cancel: {
+    solo: {
+      title: "Cancel your reservation of {{title}}?",
+      message: "Someone else can then reserve it.",
+    },
+    split: {
+      title: "Cancel your share of {{title}}?",
+      message: "Someone else can then chip in.",
+    },
+    confirm: "Yes, cancel it",
+  },
+} as const;

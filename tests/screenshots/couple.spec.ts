@@ -1,0 +1,103 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "../support/playwright/screenshotFixtures";
+
+const now = "2027-01-10T10:00:00Z";
+const LIST_PATH = "/w/sample-birthday-list-0";
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+function disconnectDevice(page: Page): Promise<void> {
+  return page.evaluate(() => keepdearControls.services.network.setOnline(false));
+}
+
+for (const [name, scenario, path, text] of [
+  ["hub", "couple", "/couple", "Book the table"],
+  ["hub-empty", "couple-empty", "/couple", "Sam & Jo"],
+  ["hub-long", "couple-long-names", "/couple", "Book the table"],
+  ["tasks", "couple", "/couple/tasks", "For either of you"],
+  ["calendar", "couple", "/couple/calendar", "both get the reminders"],
+  ["partner", "couple", "/couple/partner", "Old maps"],
+  ["partner-empty", "couple-empty", "/couple/partner", "No hints yet"],
+  ["profile", "couple", "/couple/profile", "Old maps"],
+  ["profile-empty", "couple-empty", "/couple/profile", "Drop a few hints"],
+  ["chat-empty", "couple-empty", "/couple/chat", "Say hello"],
+  ["paywall-unavailable", "couple-no-store", "/couple", "Purchases aren't available"],
+  ["join-error", "empty", "/join/ABC123", "Code not found"],
+  ["list-unavailable", "empty", LIST_PATH, "List unavailable"],
+  ["list-signed-out-owner", "couple-signed-out-owner", LIST_PATH, "No peeking"],
+] as const) {
+  test(`couple: ${name}`, async ({ page, openApp, capture }) => {
+    await openApp({ scenario, path, now });
+    await expect(page.getByText(text).last()).toBeVisible();
+    await capture(`couple-${name}`);
+  });
+}
+
+test("couple: linking", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "couple-invited", path: "/couple", now });
+  await expect(page.getByText("Better with two")).toBeVisible();
+  await capture("couple-invite");
+  await pressButton(page, "Invite your partner");
+  await expect(page.getByText("Works once")).toBeVisible();
+  await capture("couple-waiting");
+
+  await pressButton(page, "Enter their code instead");
+  const codeField = page.getByRole("textbox", { name: "Invite code" });
+  await codeField.fill("ABC123");
+  await expect(page.getByText("Code not found")).toBeVisible();
+  await capture("couple-code-error");
+  await codeField.fill(await page.evaluate(() => keepdearControls.services.clipboard.getText()));
+  await expect(page.getByText("Link with Jo?")).toBeVisible();
+  await capture("couple-join");
+
+  await pressButton(page, "Link us");
+  await page.evaluate(() => keepdearControls.services.billing.setOutcome("fail"));
+  await pressButton(page, /^Subscribe/);
+  await expect(page.getByText("The store couldn't finish")).toBeVisible();
+  await capture("couple-paywall-failed");
+});
+
+test("couple: paywall", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "couple-unpaid", path: "/couple", now });
+  await expect(page.getByText("Lifetime")).toBeVisible();
+  await capture("couple-paywall");
+  await page.evaluate(() => void keepdearControls.server?.failRequests("network"));
+  await pressButton(page, /^Subscribe/);
+  await disconnectDevice(page);
+  await expect(page.getByText("Your payment went through")).toBeVisible();
+  await capture("couple-paywall-unconfirmed");
+});
+
+test("couple: chat", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "couple", path: "/more", now });
+  await expect(page.getByText("2 new messages")).toBeVisible();
+  await capture("couple-unread");
+  await page.getByRole("tab", { name: "Home" }).click();
+  await pressButton(page, "Chat, 2 unread");
+  await disconnectDevice(page);
+  const composer = page.getByRole("textbox", { name: "Message" });
+  await composer.fill("Deal. Calling them on Tuesday");
+  await pressButton(page, "Send");
+  await expect(page.getByText("Waiting to send")).toBeVisible();
+  await capture("couple-chat");
+  await composer.fill("One more thing. ".repeat(126));
+  await capture("couple-chat-too-long");
+});
+
+test("couple: guest view", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "couple", path: LIST_PATH, now });
+  await expect(page.getByText("Jo's wishlist")).toBeVisible();
+  await capture("couple-list");
+  await pressButton(page, "Reserve, Wireless headphones");
+  await capture("couple-list-reserve");
+  await pressButton(page, "Reserve in secret");
+  await pressButton(page, "Chip in, Espresso grinder");
+  await page.getByLabel("Your share").fill("30");
+  await capture("couple-list-pledge");
+  await pressButton(page, "Chip in");
+  await expect(page.getByText("You chipped in")).toBeVisible();
+  await disconnectDevice(page);
+  await capture("couple-list-reserved-offline");
+});
