@@ -13,7 +13,7 @@ export function WishTile({ wish, size }: { wish: Wish; size: number }): ReactEle
   return <IconTile icon={Gift} hue={getHueForId(wish.id)} size={size} photo={photo} />;
 }
 
-export function WishPriority({ wish }: { wish: Wish }): ReactElement {
+export function WishPriority({ wish }: { wish: Pick<Wish, "priority"> }): ReactElement {
   const { t } = useTranslation();
   const label = t(`wishlist.priority.${getPriorityName(wish.priority)}`);
   return <Rating kind="hearts" value={wish.priority} label={label} />;
