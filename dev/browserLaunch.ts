@@ -3,6 +3,7 @@ import { loadSession, saveSession } from "@keepdear/mobile/src/session/storedSes
 import type { LaunchOptions } from "./launchOptions";
 import { createSeedContext, type Seed } from "./seedContext";
 import { createMemoryServer } from "./server/createMemoryServer";
+import { emulateFontScale } from "./services/browserFontScale";
 import { createBrowserServices } from "./services/createBrowserServices";
 import { createFakeStorage } from "./services/fakeStorage";
 
@@ -12,6 +13,7 @@ const scenarioModules = require.context("./scenarios", false, /\.ts$/);
 export async function prepareServices(): Promise<Services> {
   const scenario = new URLSearchParams(location.search).get("scenario");
   const options = globalThis.keepdearLaunchOptions ?? (scenario ? { scenario } : undefined);
+  if (options?.fontScale) emulateFontScale(options.fontScale);
   return options && !options.apiUrl ? launchInMemory(options) : launchOnServer(options ?? {});
 }
 

@@ -9,6 +9,8 @@ export type LaunchOptions = {
   scenario?: string;
   /** Stops the clock at this RFC 3339 time. */
   now?: string;
+  /** The text size setting, where 2 means 200%. */
+  fontScale?: number;
   /** Signs in with this session, unless the browser has stored one. */
   session?: Session;
 };

@@ -1,9 +1,9 @@
-export const PHOTO_SIZE = 600;
+import type { ImageContent } from "../services/fakeImages";
+import { drawShapes, type Shape } from "./drawShapes";
 
-/** A backdrop colour, and filled SVG paths on a 100 by 100 grid. */
-type Drawing = { backdrop: string; shapes: [color: string, path: string][] };
+const TABLE: Shape = ["#00000010", "M0 74h100v26H0z"];
 
-const DRAWINGS_BY_TITLE: Record<string, Drawing> = {
+const DRAWINGS_BY_TITLE: Record<string, { backdrop: string; shapes: Shape[] }> = {
   "Espresso grinder": {
     backdrop: "#E9D9C3",
     shapes: [
@@ -40,22 +40,8 @@ const DRAWINGS_BY_TITLE: Record<string, Drawing> = {
   },
 };
 
-/** Draws a JPEG for the sample wish named `title`, if it has a drawing. Runs in a browser only. */
-export async function drawProductPhoto(title: string): Promise<Uint8Array | null> {
+/** Draws a JPEG for the sample wish named `title`, if it has a drawing. */
+export async function drawProductPhoto(title: string): Promise<ImageContent | null> {
   const drawing = DRAWINGS_BY_TITLE[title];
-  const canvas = new OffscreenCanvas(PHOTO_SIZE, PHOTO_SIZE);
-  const context = canvas.getContext("2d");
-  if (!drawing || !context) return null;
-
-  context.scale(PHOTO_SIZE / 100, PHOTO_SIZE / 100);
-  const backdropShapes: Drawing["shapes"] = [
-    [drawing.backdrop, "M0 0h100v100H0z"],
-    ["#00000010", "M0 74h100v26H0z"],
-  ];
-  for (const [color, path] of [...backdropShapes, ...drawing.shapes]) {
-    context.fillStyle = color;
-    context.fill(new Path2D(path));
-  }
-  const jpeg = await canvas.convertToBlob({ type: "image/jpeg" });
-  return new Uint8Array(await jpeg.arrayBuffer());
+  return drawing ? drawShapes(drawing.backdrop, [TABLE, ...drawing.shapes]) : null;
 }

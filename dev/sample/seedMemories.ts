@@ -3,16 +3,15 @@ import { addMonths } from "@keepdear/mobile/src/lib/calendarDate";
 import type { SeedContext } from "../seedContext";
 import { drawLandscape } from "./drawLandscape";
 import type { SamplePeople } from "./seedPeople";
+import { seedPhoto } from "./seedPhotos";
 
-export async function seedMemories(
-  { seeder, server }: SeedContext,
-  { mum }: SamplePeople,
-): Promise<void> {
+export async function seedMemories(context: SeedContext, { mum }: SamplePeople): Promise<void> {
+  const { seeder } = context;
+
   async function addAlbum(fields: NewRowFields<"albums">, variants: number[]): Promise<void> {
     const album = seeder.addRow("albums", fields);
-    for (const { bytes, width, height } of await Promise.all(variants.map(drawLandscape))) {
-      const photo = seeder.addRow("photos", { albumId: album.id, width, height });
-      server.seedPhotoContent(photo.id, bytes);
+    for (const image of await Promise.all(variants.map(drawLandscape))) {
+      seedPhoto(context, { albumId: album.id }, image);
     }
   }
 

@@ -1,6 +1,6 @@
 import { addMonths } from "@keepdear/mobile/src/lib/calendarDate";
-import { drawLandscape } from "../sample/drawLandscape";
 import { linkPartner } from "../sample/linkPartner";
+import { seedPhotos } from "../sample/seedPhotos";
 import { seedSampleAccount } from "../sample/seedSampleAccount";
 import type { Seed, SeedContext } from "../seedContext";
 
@@ -8,11 +8,10 @@ const LONG_NAME = "Great-aunt Wilhelmina Featherstonehaugh-Papadopoulos";
 
 /** The sample account in a couple, with a fuller month that includes the partner's dates. */
 async function seedBusyMonth(context: SeedContext): Promise<void> {
-  const { seeder, server } = context;
+  const { seeder } = context;
   const partnerSeeder = linkPartner(context);
-  const { mum } = seedSampleAccount(context);
-  const { bytes, width, height } = await drawLandscape(1);
-  server.seedPhotoContent(seeder.addRow("photos", { personId: mum.id, width, height }).id, bytes);
+  seedSampleAccount(context);
+  await seedPhotos(context);
   const shared = { visibility: "shared" } as const;
   const yearly = { type: "tradition", repeatsYearly: true } as const;
   const once = { type: "other", repeatsYearly: false } as const;

@@ -1,5 +1,4 @@
 import { removeSession } from "@keepdear/mobile/src/session/storedSession";
-import { drawProductPhoto, PHOTO_SIZE } from "../sample/drawProductPhoto";
 import { seedWishlist } from "../sample/seedWishlist";
 import type { Seed } from "../seedContext";
 
@@ -28,18 +27,7 @@ export const scenarios: Record<string, Seed> = {
     seedWishlist(seeder);
   },
 
-  async "wishlist-photos"({ seeder, server }) {
-    seedWishlist(seeder);
-    for (const { id, title } of server.listRows("wish-items")) {
-      const bytes = await drawProductPhoto(title);
-      if (!bytes) continue;
-      const size = { width: PHOTO_SIZE, height: PHOTO_SIZE };
-      server.seedPhotoContent(seeder.addRow("photos", { wishItemId: id, ...size }).id, bytes);
-    }
-  },
-
-  "wishlist-loading": ({ server }) => server.delayRequests(60_000, { path: "/v1/changes" }),
-  "wishlist-unreachable": ({ server }) => server.setOnline(false),
+  "wishlist-without-photos": ({ seeder }) => seedWishlist(seeder),
 
   "sign-in-expired"({ server, services, session }) {
     services.appleAuthentication.setAvailable(true);

@@ -1,145 +1,136 @@
-import type { Page } from "@playwright/test";
 import { expect, test } from "../support/playwright/screenshotFixtures";
 
-const launchOptions = { path: "/people", now: "2027-01-10T10:00:00Z" };
+const path = "/people";
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).last().click();
-}
-
-function selectTab(page: Page, name: string): Promise<void> {
-  return page.getByRole("tab", { name, exact: true }).last().click();
-}
-
-test("the list and the map", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "sample" });
+test("the list and the map", async ({ page, openApp, pressButton, selectTab, capture }) => {
+  await openApp({ path, scenario: "sample" });
   await expect(page.getByText("Tomas")).toBeVisible();
   await capture("people-list");
   await page.getByRole("searchbox").fill("zed");
   await capture("people-no-match");
-  await selectTab(page, "Map");
+  await selectTab("Map");
   await capture("people-map");
-  await pressButton(page, "Add a person");
+  await pressButton("Add a person");
   await capture("people-form");
 });
 
-test("no people", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "empty" });
+test("no people", async ({ page, openApp, selectTab, capture }) => {
+  await openApp({ path, scenario: "empty" });
   await expect(page.getByText("Keep your people close")).toBeVisible();
   await capture("people-empty");
-  await selectTab(page, "Map");
+  await selectTab("Map");
   await capture("people-map-0");
 });
 
 for (const personCount of [1, 12, 150]) {
-  test(`a map of ${personCount}`, async ({ page, openApp, capture }) => {
-    await openApp({ ...launchOptions, scenario: `people-${personCount}` });
-    await selectTab(page, "Map");
+  test(`a map of ${personCount}`, async ({ page, openApp, selectTab, capture }) => {
+    await openApp({ path, scenario: `people-${personCount}` });
+    await selectTab("Map");
     await expect(page.getByRole("button", { name: /closeness \d of 5/ })).toHaveCount(personCount);
     await capture(`people-map-${personCount}`);
   });
 }
 
-test("a zoomed-out map", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "people-150" });
-  await selectTab(page, "Map");
-  await pressButton(page, "Zoom out");
+test("a zoomed-out map", async ({ openApp, pressButton, selectTab, capture }) => {
+  await openApp({ path, scenario: "people-150" });
+  await selectTab("Map");
+  await pressButton("Zoom out");
   await capture("people-map-zoomed-out");
 });
 
-test("a person's tabs and sheets", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "sample" });
-  await pressButton(page, /^Mum/);
+test("a person's tabs and sheets", async ({ page, openApp, pressButton, selectTab, capture }) => {
+  await openApp({ path, scenario: "sample" });
+  await pressButton(/^Mum/);
   await expect(page.getByText("Peonies")).toBeVisible();
   await capture("person-preferences");
-  await pressButton(page, "Add a size");
+  await pressButton("Add a size");
   await capture("person-size-form");
-  await pressButton(page, /^Close$/);
+  await pressButton(/^Close$/);
   for (const name of ["Ideas", "Promises", "Dates"]) {
-    await selectTab(page, name);
+    await selectTab(name);
     await capture(`person-${name.toLowerCase()}`);
   }
-  await pressButton(page, "More options");
+  await pressButton("More options");
   await capture("person-menu");
-  await pressButton(page, "Delete person");
+  await pressButton("Delete person");
   await expect(page.getByText("Delete Mum?")).toBeVisible();
   await capture("person-delete");
-  await pressButton(page, "Cancel");
-  await pressButton(page, "Edit Mum");
+  await pressButton("Cancel");
+  await pressButton("Edit Mum");
   await capture("person-edit");
 });
 
-test("sharing preferences offline", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "sample" });
-  await pressButton(page, /^Mum/);
-  await pressButton(page, "Share preferences");
+test("sharing preferences offline", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ path, scenario: "sample" });
+  await pressButton(/^Mum/);
+  await pressButton("Share preferences");
   await capture("person-share");
   await page.evaluate(() => keepdearControls.services.network.setOnline(false));
-  await pressButton(page, "Create link");
+  await pressButton("Create link");
   await expect(page.getByText("isn't live yet")).toBeVisible();
   await capture("person-share-offline");
 });
 
-test("a person without notes", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "people-1" });
-  await pressButton(page, /^Ada/);
+test("a person without notes", async ({ openApp, pressButton, selectTab, capture }) => {
+  await openApp({ path, scenario: "people-1" });
+  await pressButton(/^Ada/);
   await capture("person-empty");
-  await selectTab(page, "Ideas");
+  await selectTab("Ideas");
   await capture("person-empty-ideas");
 });
 
-test("a long name", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, scenario: "people-long" });
-  await pressButton(page, /^Great-aunt/);
+test("a long name", async ({ openApp, pressButton, capture }) => {
+  await openApp({ path, scenario: "people-long" });
+  await pressButton(/^Great-aunt/);
   await capture("person-long");
 });
 
-test("importing contacts", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, path: "/people/import", scenario: "contacts" });
+test("importing contacts", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ path: "/people/import", scenario: "contacts" });
   await expect(page.getByText("You choose who to add")).toBeVisible();
   await capture("contacts-intro");
   await page.evaluate(() => keepdearControls.services.contacts.setPromptAnswer("limited"));
-  await pressButton(page, "Continue");
+  await pressButton("Continue");
   await expect(page.getByText("Amara Okafor")).toBeVisible();
   await capture("contacts-review");
-  await pressButton(page, "Birthday of Cleo Marchetti");
+  await pressButton("Birthday of Cleo Marchetti");
   await expect(page.getByLabel("Day", { exact: true })).toBeFocused();
   await page.keyboard.type("31021990", { delay: 80 });
-  await pressButton(page, "Save");
+  await pressButton("Save");
   await expect(page.getByText("That month is shorter.")).toBeVisible();
   await capture("contacts-birthday");
 });
 
-test("denied contacts", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, path: "/people/import", scenario: "empty" });
+test("denied contacts", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ path: "/people/import", scenario: "empty" });
   await expect(page.getByText("You choose who to add")).toBeVisible();
   await page.evaluate(() => keepdearControls.services.contacts.setPromptAnswer("denied"));
-  await pressButton(page, "Continue");
+  await pressButton("Continue");
   await expect(page.getByText("can't see your contacts")).toBeVisible();
   await capture("contacts-denied");
 });
 
-test("an empty address book", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, path: "/people/import", scenario: "empty" });
-  await pressButton(page, "Continue");
+test("an empty address book", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ path: "/people/import", scenario: "empty" });
+  await pressButton("Continue");
   await expect(page.getByText("No contacts here")).toBeVisible();
   await capture("contacts-empty");
 });
 
-test("an import in progress", async ({ page, openApp, capture }) => {
+test("an import in progress", async ({ page, openApp, pressButton, capture }) => {
   await page.clock.install();
-  await openApp({ ...launchOptions, path: "/people/import", scenario: "contacts-300" });
-  await pressButton(page, "Continue");
+  await openApp({ path: "/people/import", scenario: "contacts-300" });
+  await pressButton("Continue");
   await expect(page.getByText("Import 300 people")).toBeVisible();
   await page.clock.pauseAt(Date.now() + 60_000);
-  await pressButton(page, "Import 300 people");
+  await pressButton("Import 300 people");
   await page.clock.runFor(4);
   await expect(page.getByText("Adding your people")).toBeVisible();
   await capture("contacts-progress");
 });
 
 test("searching", async ({ page, openApp, capture }) => {
-  await openApp({ ...launchOptions, path: "/search", scenario: "sample" });
+  await openApp({ path: "/search", scenario: "sample" });
   await expect(page.getByText("Find anything")).toBeVisible();
   await capture("search-prompt");
   await page.getByRole("searchbox").fill("bo");

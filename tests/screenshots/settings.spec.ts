@@ -1,9 +1,7 @@
 import { expect, test } from "../support/playwright/screenshotFixtures";
 
-const now = "2027-01-10T10:00:00Z";
-
-test("settings and its sheets", async ({ page, openApp, capture }) => {
-  await openApp({ scenario: "settings-linked", path: "/settings", now });
+test("settings and its sheets", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ scenario: "settings-linked", path: "/settings" });
   await expect(page.getByText("Unlink from Jo")).toBeAttached();
   await capture("settings");
   for (const [name, button] of [
@@ -13,9 +11,9 @@ test("settings and its sheets", async ({ page, openApp, capture }) => {
     ["unlink", /^Unlink/],
     ["delete", /^Delete account/],
   ] as const) {
-    await page.getByRole("button", { name: button }).click();
+    await pressButton(button);
     await capture(`settings-${name}`);
-    await page.getByRole("button", { name: "Close" }).last().click();
+    await pressButton("Close");
   }
   await capture("settings-end");
 });
@@ -28,15 +26,15 @@ for (const [name, scenario, path, text] of [
   ["sync-empty", "empty", "sync", "Nothing waiting"],
 ]) {
   test(`settings: ${name}`, async ({ page, openApp, capture }) => {
-    await openApp({ scenario, path: `/settings/${path}`, now });
+    await openApp({ scenario, path: `/settings/${path}` });
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
     await capture(`settings-${name}`);
   });
 }
 
-test("refused and unsent writes", async ({ page, openApp, capture }) => {
-  await openApp({ scenario: "sample", path: "/goals", now });
-  await page.getByRole("button", { name: /^Lisbon in May/ }).click();
+test("refused and unsent writes", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ scenario: "sample", path: "/goals" });
+  await pressButton(/^Lisbon in May/);
   await page.evaluate(() => {
     keepdearControls.server.failRequests(
       { status: 410, code: "row_deleted" },
@@ -47,9 +45,9 @@ test("refused and unsent writes", async ({ page, openApp, capture }) => {
   await page.getByRole("checkbox", { name: "Travel insurance" }).click();
   await page.getByRole("checkbox", { name: "Flat in Alfama" }).click();
   await capture("write-refused");
-  await page.getByRole("button", { name: "Review" }).click();
+  await pressButton("Review");
   await expect(page.getByText("Waiting to send")).toBeVisible();
   await capture("settings-sync");
-  await page.getByRole("button", { name: /deleted on another phone/ }).click();
+  await pressButton(/deleted on another phone/);
   await capture("settings-sync-refused");
 });

@@ -2,17 +2,17 @@ import { expect, test } from "../support/playwright/screenshotFixtures";
 
 const EMAIL = "nina@example.com";
 
-test("sign-in steps", async ({ page, openApp, capture }) => {
+test("sign-in steps", async ({ page, openApp, pressButton, capture }) => {
   await openApp();
   await expect(page.getByLabel("Email")).toBeVisible();
   await capture("sign-in-welcome");
 
   await page.getByLabel("Email").fill("nina@example");
-  await page.getByRole("button", { name: "Continue" }).click();
+  await pressButton("Continue");
   await capture("sign-in-email-error");
 
   await page.getByLabel("Email").fill(EMAIL);
-  await page.getByRole("button", { name: "Continue" }).click();
+  await pressButton("Continue");
   await page.getByLabel("Sign-in code").fill("482");
   await capture("sign-in-code");
 

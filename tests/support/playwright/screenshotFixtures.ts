@@ -2,7 +2,10 @@ import type { Page } from "@playwright/test";
 import { CAPTURE_ANNOTATION, getScreenshotPath, THEMES } from "./captures";
 import { test as base } from "./fixtures";
 
-const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
+const FONT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
+
+/** A Sunday. The sample dates are relative to it. */
+const NOW = "2027-01-10T10:00:00Z";
 
 /** The status bar and home indicator of a 390×844 phone. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -11,6 +14,9 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const ANIMATION_DURATION_MS = 450;
 
 type ScreenshotFixtures = {
+  /** Presses the topmost button whose name matches. A string matches the whole name. */
+  pressButton(name: string | RegExp): Promise<void>;
+  selectTab(name: string): Promise<void>;
   /** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. */
   capture(name: string, options?: { page?: Page; fullPage?: boolean }): Promise<void>;
 };
@@ -22,39 +28,29 @@ export const test = base.extend<ScreenshotFixtures>({
     await use(page);
   },
 
+  openApp: async ({ openApp }, use) => {
+    await use((options) => openApp({ now: NOW, fontScale: FONT_SCALE, ...options }));
+  },
+
+  pressButton: async ({ page }, use) => {
+    await use((name) => page.getByRole("button", { name, exact: true }).last().click());
+  },
+
+  selectTab: async ({ page }, use) => {
+    await use((name) => page.getByRole("tab", { name, exact: true }).last().click());
+  },
+
   capture: async ({ page: defaultPage }, use, testInfo) => {
     await use(async (name, { page = defaultPage, fullPage = false } = {}) => {
       for (const theme of THEMES) {
         await page.emulateMedia({ colorScheme: theme });
         await page.waitForTimeout(ANIMATION_DURATION_MS);
-        const restoreText = await page.evaluateHandle(scaleText, TEXT_SCALE);
         await page.screenshot({ path: getScreenshotPath(name, theme), fullPage });
-        await restoreText.evaluate((restore) => restore());
       }
       await page.emulateMedia({ colorScheme: "light" });
       testInfo.annotations.push({ type: CAPTURE_ANNOTATION, description: name });
     });
   },
 });
-
-/** Runs in the page. Enlarges text as a phone's text size setting does, and returns the undo. */
-function scaleText(scale: number): () => void {
-  const elements = [...document.querySelectorAll<HTMLElement>("body *")].filter(
-    (element) =>
-      element.matches("input, textarea") ||
-      [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE),
-  );
-  const originals = (scale === 1 ? [] : elements).map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize, lineHeight, cssText: element.style.cssText };
-  });
-  for (const { element, fontSize, lineHeight } of originals) {
-    element.style.fontSize = `calc(${fontSize} * ${scale})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-  }
-  return () => {
-    for (const { element, cssText } of originals) element.style.cssText = cssText;
-  };
-}
 
 export { expect } from "./fixtures";
