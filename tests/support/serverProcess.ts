@@ -2,7 +2,6 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { IS_RELEASE_BUILD } from "./buildServer";
 
 const STARTUP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
@@ -17,8 +16,7 @@ export type ServerProcess = {
   stop(signal?: NodeJS.Signals): Promise<void>;
 };
 
-function getBinaryPath(binary: ServerBinary): string {
-  const profile = IS_RELEASE_BUILD ? "release" : "debug";
+function getBinaryPath(binary: ServerBinary, profile: string): string {
   return path.resolve("apps/server", process.env.CARGO_TARGET_DIR ?? "target", profile, binary);
 }
 
@@ -26,8 +24,9 @@ function getBinaryPath(binary: ServerBinary): string {
 export async function startServerProcess(
   binary: ServerBinary,
   environment: Record<string, string>,
+  profile: "debug" | "release" = "debug",
 ): Promise<ServerProcess> {
-  const child = spawn(getBinaryPath(binary), { env: environment });
+  const child = spawn(getBinaryPath(binary, profile), { env: environment });
   const exit = once(child, "close");
   let output = "";
   for (const stream of [child.stdout, child.stderr]) {
