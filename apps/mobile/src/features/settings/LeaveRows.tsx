@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { useCouple, useUser } from "../../session/hooks";
 import { useSessionManager } from "../../session/SessionContext";
-import { useReplica } from "../../sync/hooks";
 import { IrreversibleActionSheet } from "./IrreversibleActionSheet";
 import { UnlinkSheet } from "./UnlinkSheet";
+import { useUnsentCount } from "./useUnsentCount";
 
 /** Signing out, unlinking and deleting the account. */
 export function LeaveRows(): ReactElement {
@@ -14,7 +14,7 @@ export function LeaveRows(): ReactElement {
   const sessions = useSessionManager();
   const { email } = useUser();
   const partnerName = useCouple()?.partner?.displayName;
-  const unsentCount = useReplica(({ unsentWrites }) => unsentWrites.length);
+  const unsentCount = useUnsentCount();
   const confirm = useConfirm();
   const openSheet = useSheet();
   const showToast = useShowToast();

@@ -10,10 +10,12 @@ import { SyncBanner } from "../../components/SyncBanner";
 import { usePullToRefresh, useReplica } from "../../sync/hooks";
 import { QueuedWriteRow } from "./QueuedWriteRow";
 import { useSyncSummary } from "./useSyncSummary";
+import { useUnsentCount } from "./useUnsentCount";
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { unsentWrites, refusedWrites, damagedWriteCount } = useReplica((state) => state);
+  const unsentCount = useUnsentCount();
   const summary = useSyncSummary();
   const syncNow = usePullToRefresh();
   const manualSync = useMutation({ mutationFn: syncNow });
@@ -40,11 +42,13 @@ export function SyncScreen(): ReactElement {
       getKey={({ sequence }) => String(sequence)}
       renderItem={(write) => <QueuedWriteRow write={write} />}
       empty={
-        <EmptyView
-          icons={[Smartphone, CloudCheck, RefreshCw]}
-          title={t("settings.sync.emptyTitle")}
-          message={t("settings.sync.emptyMessage")}
-        />
+        unsentCount === 0 && (
+          <EmptyView
+            icons={[Smartphone, CloudCheck, RefreshCw]}
+            title={t("settings.sync.emptyTitle")}
+            message={t("settings.sync.emptyMessage")}
+          />
+        )
       }
       footer={
         <Button

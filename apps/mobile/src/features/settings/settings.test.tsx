@@ -93,6 +93,22 @@ test("a refused write shows its reason, and its text can be copied", async () =>
   expect(await services.clipboard.getText()).toBe("Silk scarf");
 });
 
+test("a photo that is still uploading counts as waiting", async () => {
+  const { server } = await renderApp({
+    seed: ({ seeder }) => seeder.addRow("albums", { title: "Harbour", date: "2027-01-01" }),
+    path: (album) => `/memories/${album.id}`,
+  });
+  server.delayRequests(0, { method: "put", count: 1 });
+  server.failRequests("network", { method: "put" });
+  await pressControl("Take a photo");
+  await advanceTimers(100);
+
+  await act(() => router.push("/settings"));
+
+  expect(server.listRows("photos")).toMatchObject([{ uploaded: false }]);
+  expect(await screen.findByText("1 change waiting")).toBeOnTheScreen();
+});
+
 test("signing out returns to sign-in", async () => {
   const app = await renderApp({ path: "/settings" });
 
