@@ -10,7 +10,7 @@ const FORMAT_VERSION = 1;
 
 /**
  * One account's part of device storage, holding JSON values. Changes made in one tick are stored
- * together and in order. Changes that the device rejects stay in memory until a flush succeeds.
+ * together. Changes that the device rejects stay in memory until a flush succeeds.
  */
 export class AccountStorage {
   readonly status = createStore(() => ({ isFailing: false }));
@@ -18,6 +18,7 @@ export class AccountStorage {
   private readonly keyPrefix: string;
   /** A null value removes its key. */
   private readonly unstoredValues = new Map<string, string | null>();
+  private readonly dependentKeys = new Set<string>();
   private lastFlush = Promise.resolve();
   private isFlushScheduled = false;
   private isClosed = false;
@@ -48,6 +49,15 @@ export class AccountStorage {
 
   writeValue(key: string, value: unknown): void {
     this.stageChange(key, JSON.stringify(value));
+  }
+
+  /**
+   * Stores `value` only once all earlier values are stored. On iOS, a failed `multiSet` can store
+   * its small values without its large ones.
+   */
+  writeDependentValue(key: string, value: unknown): void {
+    this.dependentKeys.add(this.keyPrefix + key);
+    this.writeValue(key, value);
   }
 
   removeValue(key: string): void {
@@ -82,8 +92,6 @@ export class AccountStorage {
 
   private stageChange(key: string, text: string | null): void {
     if (this.isClosed) return;
-    // Deleting first moves the key to the end, which keeps the order of the changes.
-    this.unstoredValues.delete(this.keyPrefix + key);
     this.unstoredValues.set(this.keyPrefix + key, text);
     void this.flush();
   }
@@ -93,8 +101,12 @@ export class AccountStorage {
     if (changes.length === 0) return;
     const entries = changes.filter((change): change is [string, string] => change[1] !== null);
     const removedKeys = changes.filter(([, text]) => text === null).map(([key]) => key);
+    const batches = [
+      entries.filter(([key]) => !this.dependentKeys.has(key)),
+      entries.filter(([key]) => this.dependentKeys.has(key)),
+    ];
     try {
-      if (entries.length > 0) await this.storage.multiSet(entries);
+      for (const batch of batches) if (batch.length > 0) await this.storage.multiSet(batch);
       if (removedKeys.length > 0) await this.storage.multiRemove(removedKeys);
     } catch {
       this.status.setState({ isFailing: true });

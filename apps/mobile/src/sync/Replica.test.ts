@@ -110,6 +110,23 @@ describe("on a full disk", () => {
     expect(fixture.server.listRows("gift-ideas")).toMatchObject([{ title: "Scarf" }]);
   });
 
+  test("a pull whose pages could not be stored is repeated after a restart", async () => {
+    const device = await fixture.createDevice();
+    const { storage } = device.services;
+    jest.spyOn(storage, "multiSet").mockImplementation(async (entries) => {
+      const smallEntries = entries.filter(([key]) => !key.includes("/page/"));
+      for (const [key, value] of smallEntries) await storage.setItem(key, value);
+      if (smallEntries.length < entries.length) throw new Error("No space left for a page");
+    });
+    await createDeviceWithIdeas(1);
+    await device.syncNow();
+
+    await device.restart();
+    await device.syncNow();
+
+    expect(device.listRows("gift-ideas")).toHaveLength(1);
+  });
+
   test("a write is stored once there is space again", async () => {
     const device = await writeOnFullDisk();
 

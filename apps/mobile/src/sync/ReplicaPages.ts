@@ -66,7 +66,7 @@ export class ReplicaPages {
       changedPages.add(page);
     }
     for (const page of changedPages) this.storage.writeValue(page.key, [...page.rows.values()]);
-    this.storage.writeValue(CURSOR_KEY, cursor);
+    this.storage.writeDependentValue(CURSOR_KEY, cursor);
   }
 
   private getOpenPage(): Page {
