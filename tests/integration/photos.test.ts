@@ -47,6 +47,6 @@ test("a photo added offline reaches a second phone", async () => {
   const photo = await waitForUploadedPhoto(second.device);
   const uri = await second.library.files.getDisplayUri(photo, "full");
 
-  const bytes = await second.device.services.files.readBytes(uri);
+  const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
   expect([...bytes.slice(0, 3)]).toEqual([0xff, 0xd8, 0xff]);
 });

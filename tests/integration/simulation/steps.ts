@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 export const RESOURCES = ["people", "gift-ideas", "goals", "tasks"] as const;
 
 const HOUR_MS = 3_600_000;
