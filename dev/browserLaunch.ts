@@ -1,5 +1,5 @@
-import type { Services } from "@keepdear/mobile/src/services/services";
 import { loadSession, saveSession } from "@keepdear/mobile/src/session/storedSession";
+import type { DevServices } from "./DevPanel";
 import type { LaunchOptions } from "./launchOptions";
 import { createSeedContext, type Seed } from "./seedContext";
 import { createMemoryServer } from "./server/createMemoryServer";
@@ -10,14 +10,16 @@ import { createFakeStorage } from "./services/fakeStorage";
 const scenarioModules = require.context("./scenarios", false, /\.ts$/);
 
 /** Uses the dev server, unless a browser test or `?scenario=NAME` says otherwise. */
-export async function prepareServices(): Promise<Services> {
+export async function prepareServices(): Promise<DevServices> {
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML("beforeend", "<style>textarea{field-sizing:content}</style>");
   const scenario = new URLSearchParams(location.search).get("scenario");
   const options = globalThis.keepdearLaunchOptions ?? (scenario ? { scenario } : undefined);
   if (options?.fontScale) emulateFontScale(options.fontScale);
   return options && !options.apiUrl ? launchInMemory(options) : launchOnServer(options ?? {});
 }
 
-async function launchOnServer({ apiUrl, now, session }: LaunchOptions): Promise<Services> {
+async function launchOnServer({ apiUrl, now, session }: LaunchOptions): Promise<DevServices> {
   const config = apiUrl ? { apiUrl, linkBaseUrl: apiUrl } : undefined;
   const services = createBrowserServices({ config, now });
   globalThis.keepdearControls = { services };
@@ -28,7 +30,7 @@ async function launchOnServer({ apiUrl, now, session }: LaunchOptions): Promise<
 }
 
 /** The server starts empty on each page load, so the device's storage does too. */
-async function launchInMemory({ scenario, now }: LaunchOptions): Promise<Services> {
+async function launchInMemory({ scenario, now }: LaunchOptions): Promise<DevServices> {
   const server = createMemoryServer({ clock: { getNow: () => services.clock.getNow() } });
   const services = createBrowserServices({
     transport: server.transport,

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { GUEST_STATES } from "../support/playwright/guestStates";
 import { expect, test } from "../support/playwright/screenshotFixtures";
 
 const now = "2027-01-10T10:00:00Z";
@@ -51,9 +52,14 @@ test("couple: linking", async ({ page, openApp, capture }) => {
   await codeField.fill(await page.evaluate(() => keepdearControls.services.clipboard.getText()));
   await expect(page.getByText("Link with Jo?")).toBeVisible();
   await capture("couple-join");
+});
 
-  await pressButton(page, "Link us");
-  await page.evaluate(() => keepdearControls.services.billing.setOutcome("fail"));
+test("couple: dev panel", async ({ page, appUrl, capture }) => {
+  // Launch options hide the panel, so this test opens the preview as a developer does.
+  await page.goto(`${appUrl}/couple?scenario=couple-unpaid`);
+  await pressButton(page, "Dev panel");
+  await capture("couple-dev-panel");
+  await page.getByRole("radio", { name: "Fail" }).click();
   await pressButton(page, /^Subscribe/);
   await expect(page.getByText("The store couldn't finish")).toBeVisible();
   await capture("couple-paywall-failed");
@@ -100,4 +106,11 @@ test("couple: guest view", async ({ page, openApp, capture }) => {
   await expect(page.getByText("You chipped in")).toBeVisible();
   await disconnectDevice(page);
   await capture("couple-list-reserved-offline");
+});
+
+test("couple: guest view without an account", async ({ page, server, openApp, capture }) => {
+  await GUEST_STATES.list?.(page, server);
+  await openApp({ apiUrl: server.url, path: new URL(page.url()).pathname });
+  await expect(page.locator("img[src*='/photos/']")).toBeVisible();
+  await capture("couple-list-signed-out");
 });

@@ -78,15 +78,14 @@ function ChatRow({ partner }: { partner: Partner }): ReactElement {
   const { t } = useTranslation();
   const lastMessage = useLastMessage();
   const unreadCount = useUnreadCount();
-  const name = lastMessage?.senderId === partner.id ? partner.displayName : t("chat.you");
+  const preview =
+    lastMessage && lastMessage.senderId !== partner.id
+      ? t("chat.message", { name: t("chat.you"), body: lastMessage.body })
+      : lastMessage?.body;
   return (
     <Row
       title={t("chat.title")}
-      subtitle={
-        lastMessage
-          ? t("chat.message", { name, body: lastMessage.body })
-          : t("chat.empty.title", { name: partner.displayName })
-      }
+      subtitle={preview ?? t("chat.empty.title", { name: partner.displayName })}
       maxLineCount={1}
       accessibilityLabel={
         unreadCount > 0 ? t("chat.titleWithUnread", { count: unreadCount }) : undefined

@@ -83,7 +83,7 @@ export function GuestListPage({ api, shareToken, guestName }: GuestListPageProps
 
   return (
     <ListPage
-      hasGradient={Boolean(wishlist)}
+      hasGradient={Boolean(wishlist) && isOnline && !error}
       bar={<BackBar scrolledTitle={wishlist?.title} />}
       banner={renderBanner()}
       header={renderHeader()}

@@ -82,6 +82,7 @@ export const couple = {
   },
   tasks: {
     title: "Tasks for each other",
+    subtitle: "Each of you also finds yours on Home",
     add: "Add a task",
     seeAll: "All {{count}} tasks",
     forUser: "For you",

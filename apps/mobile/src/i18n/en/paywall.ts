@@ -1,7 +1,7 @@
 export const paywall = {
   new: {
     title: "You're linked with {{name}}",
-    message: "One of you picks a plan, and it covers you both.",
+    message: "One plan covers you both.",
   },
   expired: {
     title: "Your plan has ended",

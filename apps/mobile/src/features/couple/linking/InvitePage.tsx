@@ -1,13 +1,13 @@
-import { Banner, Button, ScrollPage, SurfaceCard, Text } from "@keepdear/design-system";
+import { Banner, Button, ScrollPage } from "@keepdear/design-system";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../../components/BackBar";
 import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { useAccount } from "../../../session/SessionContext";
-import { BenefitList } from "../BenefitList";
 import { CoupleHeading } from "../CoupleHeading";
 import { useCodeSheet } from "./CodeSheet";
+import { LinkingBenefits } from "./LinkingBenefits";
 
 export function InvitePage(): ReactElement {
   const { t } = useTranslation();
@@ -41,12 +41,7 @@ export function InvitePage(): ReactElement {
         title={t("couple.invite.title")}
         message={t("couple.invite.message")}
       />
-      <SurfaceCard>
-        <BenefitList />
-      </SurfaceCard>
-      <Text variant="caption" tone="secondary" align="center">
-        {t("couple.invite.note")}
-      </Text>
+      <LinkingBenefits />
     </ScrollPage>
   );
 }

@@ -1,4 +1,4 @@
-import { Banner, Button, EmptyView, ScrollPage, SurfaceCard, Text } from "@keepdear/design-system";
+import { Banner, Button, EmptyView, ScrollPage } from "@keepdear/design-system";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import Link2Off from "lucide-react-native/icons/link-2-off";
@@ -11,9 +11,9 @@ import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { useServices } from "../../../services/ServicesContext";
 import { useCouple } from "../../../session/hooks";
 import { useAccount } from "../../../session/SessionContext";
-import { BenefitList } from "../BenefitList";
 import { CoupleHeading } from "../CoupleHeading";
 import { getInviteErrorCode } from "./inviteErrors";
+import { LinkingBenefits } from "./LinkingBenefits";
 
 export function JoinScreen(): ReactElement {
   const { code } = useLocalSearchParams<{ code: string }>();
@@ -89,12 +89,7 @@ function JoinPage({ code }: { code: string }): ReactElement {
         title={t("couple.join.title", { name })}
         message={t("couple.join.message")}
       />
-      <SurfaceCard>
-        <BenefitList />
-      </SurfaceCard>
-      <Text variant="caption" tone="secondary" align="center">
-        {t("couple.invite.note")}
-      </Text>
+      <LinkingBenefits />
     </ScrollPage>
   );
 }

@@ -27,7 +27,7 @@ function SharedTasksPage({ partner }: { partner: Partner }): ReactElement {
     <ListPage
       bar={<BackBar scrolledTitle={t("couple.tasks.title")} />}
       banner={<SyncBanner />}
-      header={<PageHeading title={t("couple.tasks.title")} />}
+      header={<PageHeading title={t("couple.tasks.title")} subtitle={t("couple.tasks.subtitle")} />}
       sections={sections.map(({ key, assigneeId }) => ({
         key,
         label: t(`couple.tasks.${key}`, { name: partner.displayName }),
