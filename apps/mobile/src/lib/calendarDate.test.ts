@@ -7,6 +7,7 @@ import {
   formatCalendarDate,
   getDateInTimeZone,
   getDateParts,
+  getWallClockMs,
   getWeekday,
   isCalendarDate,
   setYear,
@@ -58,6 +59,22 @@ describe("getDateInTimeZone", () => {
     ["Pacific/Kiritimati", "2027-07-13"],
   ])("reads one instant in %s as %s", (timeZone, expected) => {
     expect(getDateInTimeZone(new Date("2027-07-12T10:30:00Z"), timeZone)).toBe(expected);
+  });
+});
+
+describe("getWallClockMs", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ["7/12/2027, 12:30\u202fAM", "2027-07-12T00:30Z"],
+    ["7/12/2027, 12:30 PM", "2027-07-12T12:30Z"],
+    ["7/12/2027, 9:05 PM", "2027-07-12T21:05Z"],
+    ["7/12/2027, 21:05", "2027-07-12T21:05Z"],
+    ["7/12/2027, 12:30", "2027-07-12T12:30Z"],
+  ])("reads the platform's text %s as %s", (text, expected) => {
+    jest.spyOn(Intl.DateTimeFormat.prototype, "format", "get").mockReturnValue(() => text);
+
+    expect(getWallClockMs(0, "UTC")).toBe(Date.parse(expected));
   });
 });
 

@@ -74,17 +74,25 @@ export function getWeekday(date: CalendarDate): number {
   return parseDate(date).day();
 }
 
-/** The date that a wall calendar in the IANA `timeZone` shows at `instant`. */
-export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
-  const parts = getDateTimeFormat("en-US", {
+/** The date and time in the IANA `timeZone` at `instant`, to the minute, as a UTC timestamp. */
+export function getWallClockMs(instant: Date | number, timeZone: string): number {
+  const text = getDateTimeFormat("en-US", {
     timeZone,
     year: "numeric",
     month: "numeric",
     day: "numeric",
-  }).formatToParts(instant);
-  const getPart = (type: keyof DateParts): number =>
-    Number(parts.find((part) => part.type === type)?.value);
-  return createDate({ year: getPart("year"), month: getPart("month"), day: getPart("day") });
+    hour: "numeric",
+    minute: "numeric",
+  }).format(instant);
+  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = text.split(/\D+/).map(Number);
+  // iOS lets the user's 24-hour setting override the hour cycle, so the text decides.
+  const hourOfDay = /[AP]M/.test(text) ? (hour % 12) + (text.includes("PM") ? 12 : 0) : hour;
+  return Date.UTC(year, month - 1, day, hourOfDay, minute);
+}
+
+/** The date that a wall calendar in the IANA `timeZone` shows at `instant`. */
+export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
+  return dayjs.utc(getWallClockMs(instant, timeZone)).format(DATE_PATTERN);
 }
 
 const DATE_STYLES = {

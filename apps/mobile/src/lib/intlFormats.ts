@@ -1,6 +1,6 @@
 // Hermes builds each Intl formatter through a platform call, which is too slow to repeat per row.
-// On both platforms it offers NumberFormat.format, DateTimeFormat.format and .formatToParts, and
-// Collator. It has no RelativeTimeFormat, ListFormat or DisplayNames.
+// On both platforms it offers NumberFormat.format, DateTimeFormat.format and Collator. Its
+// formatToParts is unreliable on iOS, and it has no RelativeTimeFormat, ListFormat or DisplayNames.
 
 function cacheFormats<Options, Format>(
   createFormat: (locale: string, options: Options) => Format,

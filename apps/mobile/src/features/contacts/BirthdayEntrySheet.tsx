@@ -95,9 +95,14 @@ function formatBirthday(birthday: Birthday | null): BirthdayText {
 
 /** In the order in which `locale` writes them. */
 function listDayAndMonth(locale: string): ["day", "month"] | ["month", "day"] {
-  const parts = getDateTimeFormat(locale, { day: "numeric", month: "numeric" }).formatToParts(0);
-  const firstPart = parts.find(({ type }) => type === "day" || type === "month");
-  return firstPart?.type === "month" ? ["month", "day"] : ["day", "month"];
+  const format = getDateTimeFormat(locale, {
+    day: "numeric",
+    month: "numeric",
+    calendar: "gregory",
+    timeZone: "UTC",
+  });
+  const isMonthFirst = /11\D+22/.test(format.format(new Date("2000-11-22T00:00:00Z")));
+  return isMonthFirst ? ["month", "day"] : ["day", "month"];
 }
 
 const styles = StyleSheet.create({ wideField: { minWidth: "40%" } });

@@ -1,5 +1,4 @@
-import type { CalendarDate } from "../../lib/calendarDate";
-import { getDateTimeFormat } from "../../lib/intlFormats";
+import { type CalendarDate, getWallClockMs } from "../../lib/calendarDate";
 
 const REMINDER_TIME = "09:00:00";
 
@@ -12,21 +11,5 @@ export function getReminderInstant(date: CalendarDate, timeZone: string): Date {
 }
 
 function getOffsetMs(instantMs: number, timeZone: string): number {
-  const parts = getDateTimeFormat("en-US", {
-    timeZone,
-    year: "numeric",
-    month: "numeric",
-    day: "numeric",
-    hour: "numeric",
-    minute: "numeric",
-    hour12: false,
-  }).formatToParts(instantMs);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
-  // With `hour12: false`, some engines format midnight as hour 24.
-  const hour = getPart("hour") % 24;
-  return (
-    Date.UTC(getPart("year"), getPart("month") - 1, getPart("day"), hour, getPart("minute")) -
-    instantMs
-  );
+  return getWallClockMs(instantMs, timeZone) - instantMs;
 }
