@@ -9,9 +9,15 @@ export type OpenVault = {
   reloadContents(): Promise<void>;
 };
 
-export const VaultContext = createContext<(OpenVault & { lock: VaultLock }) | null>(null);
+export type VaultControls = {
+  lock: VaultLock;
+  /** While it is true, leaving the vault asks before discarding the draft. */
+  setHasDraft(hasDraft: boolean): void;
+};
 
-export function useVault(): OpenVault & { lock: VaultLock } {
+export const VaultContext = createContext<(OpenVault & VaultControls) | null>(null);
+
+export function useVault(): OpenVault & VaultControls {
   const vault = use(VaultContext);
   if (!vault) throw new Error("useVault requires a VaultLayout ancestor");
   return vault;

@@ -1,5 +1,11 @@
-import { EmptyView, ScrollPage, SheetHost, SkeletonRows } from "@keepdear/design-system";
-import { Stack } from "expo-router";
+import {
+  EmptyView,
+  ScrollPage,
+  SheetHost,
+  SkeletonRows,
+  useConfirmDiscard,
+} from "@keepdear/design-system";
+import { Stack, usePreventRemove } from "expo-router";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,9 +13,8 @@ import { StyleSheet, View } from "react-native";
 import { BackBar } from "../../components/BackBar";
 import { LockedView } from "./lock/LockedView";
 import { useIsUnlocked, useVaultLock } from "./lock/useVaultLock";
-import type { VaultLock } from "./lock/vaultLock";
 import { useOpenVault } from "./useOpenVault";
-import { VaultContext } from "./VaultContext";
+import { VaultContext, type VaultControls } from "./VaultContext";
 
 /**
  * Nothing is decrypted before the first unlock. After it, locking hides the screens and their
@@ -20,6 +25,14 @@ export function VaultLayout(): ReactElement {
   const isUnlocked = useIsUnlocked(lock);
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(false);
   if (isUnlocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
+
+  const confirmDiscard = useConfirmDiscard();
+  const [hasDraft, setHasDraft] = useState(false);
+  usePreventRemove(hasDraft, async ({ repeat }) => {
+    if (!(await confirmDiscard())) return;
+    setHasDraft(false);
+    repeat();
+  });
 
   function observeTouch(): boolean {
     lock.recordActivity();
@@ -33,7 +46,7 @@ export function VaultLayout(): ReactElement {
         collapsable={false}
         style={[styles.fill, !isUnlocked && styles.hidden]}
       >
-        {hasBeenUnlocked && <VaultScreens lock={lock} />}
+        {hasBeenUnlocked && <VaultScreens lock={lock} setHasDraft={setHasDraft} />}
       </View>
       {!isUnlocked && (
         <View style={StyleSheet.absoluteFill}>
@@ -44,13 +57,13 @@ export function VaultLayout(): ReactElement {
   );
 }
 
-function VaultScreens({ lock }: { lock: VaultLock }): ReactElement {
+function VaultScreens(controls: VaultControls): ReactElement {
   const { t } = useTranslation();
   const { vault, hasFailed, retry } = useOpenVault();
 
   if (vault) {
     return (
-      <VaultContext value={{ ...vault, lock }}>
+      <VaultContext value={{ ...vault, ...controls }}>
         <SheetHost>
           <Stack screenOptions={{ headerShown: false }} />
         </SheetHost>

@@ -1,9 +1,13 @@
 import { useConfirm, useShowToast } from "@keepdear/design-system";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useServices } from "../../services/ServicesContext";
 import { writeDecryptedCopy } from "./storage/decryptedCopy";
 import { useVault } from "./VaultContext";
 import type { VaultFile } from "./vaultDocument";
+
+/** On Android the receiving app can read the file after the share sheet has closed. */
+const COPY_RETENTION_MS = Platform.OS === "android" ? 5 * 60_000 : 0;
 
 /** The export has a copy of its own, because the share sheet can lock the vault while it is open. */
 export function useExportFile(documentId: string, file: VaultFile): () => Promise<void> {
@@ -18,7 +22,7 @@ export function useExportFile(documentId: string, file: VaultFile): () => Promis
     const copy = await writeDecryptedCopy(services, file.name, plaintext);
     await services.sharing
       .shareFile({ uri: copy.uri, mimeType: file.mimeType })
-      .finally(copy.remove);
+      .finally(() => setTimeout(copy.remove, COPY_RETENTION_MS));
   }
 
   return async () => {

@@ -7,6 +7,7 @@ import {
 } from "@keepdear/dev/sample/vaultDocuments";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 const PDF = createPdf("Photo page");
 
@@ -162,7 +163,21 @@ describe("a saved document", () => {
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     const [{ uri, bytes }] = services.sharing.sharedFiles;
     expect([...bytes]).toEqual([...PDF.bytes]);
+    await advanceTimers(0);
+    expect(await services.files.exists(uri)).toBe(Platform.OS === "android");
+    await advanceTimers(5 * 60_000);
     expect(await services.files.exists(uri)).toBe(false);
+  });
+
+  test("names a decrypted copy without the brackets that Android rejects in a URI", async () => {
+    const { services } = await renderWithDocument({ files: [{ ...PDF, name: "Scan [1].pdf" }] });
+    await pressButton(/My passport/);
+
+    await pressButton(/Scan/);
+    await screen.findByTestId("pdf-viewer");
+
+    const uris = (await services.files.listAllUris()).map(decodeURI);
+    expect(uris).toContainEqual(expect.stringMatching(/\/Scan _1_\.pdf$/));
   });
 });
 

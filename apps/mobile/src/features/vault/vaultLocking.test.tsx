@@ -106,6 +106,22 @@ test("a draft is hidden by the lock and is still there after unlocking", async (
   expect(screen.getByText("Photo 1.jpg")).toBeOnTheScreen();
 });
 
+test.each([
+  ["Keep editing", "/vault"],
+  ["Discard", "/"],
+])("Back on the lock screen asks about a draft, and %s ends at %s", async (answer, pathname) => {
+  const app = await renderVault();
+  await pressButton("Add a document");
+  await fireEvent.changeText(await screen.findByLabelText("Title"), "Flat lease");
+  await advanceTimers(TWO_MINUTES_MS);
+
+  await pressButton("Back");
+  await pressButton(answer);
+  await advanceTimers(1_000);
+
+  expect(app.getPathname()).toBe(pathname);
+});
+
 test("locking removes the decrypted copy of an open file", async () => {
   const app = await renderVault();
   await pressButton(/My passport/);

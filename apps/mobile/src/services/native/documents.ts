@@ -1,9 +1,14 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { Platform } from "react-native";
 import type { DocumentPickerService } from "../documents";
 
 export const nativeDocuments: DocumentPickerService = {
   async pickDocuments() {
-    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+    // iOS already copies each file to an inbox. A second copy would leave that one behind.
+    const { assets } = await getDocumentAsync({
+      multiple: true,
+      copyToCacheDirectory: Platform.OS === "android",
+    });
     return (assets ?? []).map(({ uri, name, mimeType }) => ({
       uri,
       name,

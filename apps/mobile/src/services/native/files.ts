@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import { DownloadStatusError, type FileArea, type FileDownload, type FileService } from "../files";
 import { streamResponseBody } from "./responseBody";
 
@@ -17,6 +18,19 @@ const PICKER_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator", "DocumentPick
 async function remove(uri: string): Promise<void> {
   const { exists, isDirectory } = Paths.info(uri);
   if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+}
+
+async function listNames(directoryUri: string): Promise<string[]> {
+  const directory = new Directory(directoryUri);
+  return directory.exists ? directory.list().map((entry) => entry.name) : [];
+}
+
+/** The iOS document picker copies files to `tmp/<bundle id>-Inbox`, beside `Library/Caches`. */
+async function clearPickerInbox(): Promise<void> {
+  const parentUri = Paths.join(Paths.cache.parentDirectory.parentDirectory, "tmp");
+  for (const name of await listNames(parentUri)) {
+    if (name.endsWith("-Inbox")) await remove(Paths.join(parentUri, name));
+  }
 }
 
 async function move(sourceUri: string, destinationUri: string): Promise<void> {
@@ -65,13 +79,11 @@ export const nativeFiles: FileService = {
   writeBytes: (uri, bytes) => writeCompleteFile(uri, (file) => file.write(bytes)),
   move,
   remove,
-  async listNames(directoryUri) {
-    const directory = new Directory(directoryUri);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
+  listNames,
   download,
   async clearTemporaryFiles() {
     await remove(DIRECTORIES_BY_AREA.temporary.uri);
     for (const name of PICKER_DIRECTORY_NAMES) await remove(Paths.join(Paths.cache, name));
+    if (Platform.OS === "ios") await clearPickerInbox();
   },
 };

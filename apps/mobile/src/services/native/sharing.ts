@@ -7,5 +7,6 @@ export const nativeSharing: SharingService = {
     // Android ignores the `url` field.
     await Share.share(Platform.OS === "ios" ? { url, message } : { message: `${message} ${url}` });
   },
-  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  // Given `mimeType`, iOS can rename "a.jpg" to "a.jpg.jpeg" in a copy that outlives the share.
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, Platform.OS === "ios" ? {} : { mimeType }),
 };

@@ -27,7 +27,7 @@ const formSchema = vaultDocumentSchema.extend({ title: titleSchema, expiry: opti
 export function DocumentSheet({ document }: { document?: VaultDocument }): ReactElement {
   const { t } = useTranslation();
   const { random } = useServices();
-  const { repository, reloadContents, lock } = useVault();
+  const { repository, reloadContents, lock, setHasDraft } = useVault();
   const [id] = useState(() => document?.id ?? random.createUuid());
   const form = useSchemaForm(
     formSchema,
@@ -49,6 +49,12 @@ export function DocumentSheet({ document }: { document?: VaultDocument }): React
     [lock, subscribe],
   );
   useEffect(() => () => void repository.discardUnsavedFiles(id), [id, repository]);
+
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    setHasDraft(isDirty);
+    return () => setHasDraft(false);
+  }, [isDirty, setHasDraft]);
 
   async function saveDocument(values: z.output<typeof formSchema>): Promise<void> {
     await fileImport.pendingImport;

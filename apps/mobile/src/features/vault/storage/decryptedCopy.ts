@@ -7,7 +7,8 @@ export type DecryptedCopy = { uri: string; remove(): Promise<void> };
 
 /** Keeps the end of `name`, which has the extension, as one safe path segment. */
 function toPathSegment(name: string): string {
-  const safeName = name.replace(/[\p{Cc}/\\:*?"<>|%#]/gu, "_");
+  // Android parses a file's URI with java.net.URI, which rejects an unescaped "[", "]" or "^".
+  const safeName = name.replace(/[\p{Cc}/\\:*?"<>|%#[\]^]/gu, "_");
   return Array.from(safeName)
     .slice(-MAX_NAME_LENGTH)
     .join("")
