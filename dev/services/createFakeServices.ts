@@ -18,12 +18,14 @@ import { createFakeLifecycle, type FakeLifecycle } from "./fakeLifecycle";
 import { createFakeLocale, type FakeLocale } from "./fakeLocale";
 import { createFakeNetwork, type FakeNetwork, routeThroughNetwork } from "./fakeNetwork";
 import {
+  createFakeAppearance,
   createFakeBrowser,
   createFakeClipboard,
   createFakeHaptics,
   createFakeScreenPrivacy,
   createFakeSharing,
   createFakeSplash,
+  type FakeAppearance,
   type FakeBrowser,
   type FakeHaptics,
   type FakeScreenPrivacy,
@@ -37,6 +39,7 @@ import { createFakeStorage, type FakeStorage } from "./fakeStorage";
 import { webCipher, webRandom } from "./webCrypto";
 
 export type FakeServices = Services & {
+  appearance: FakeAppearance;
   appleAuthentication: FakeAppleAuthentication;
   billing: FakeBilling;
   biometrics: FakeBiometrics;
@@ -84,6 +87,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
   const transport = routeThroughNetwork(options.transport, network);
   const files = createFakeFiles(transport, options.fileBackend);
   return {
+    appearance: createFakeAppearance(),
     appleAuthentication: createFakeAppleAuthentication(),
     billing: createFakeBilling(webRandom),
     biometrics: createFakeBiometrics(),

@@ -1,4 +1,5 @@
 // Fakes of the services that only act on the device. Each records what the app asked of it.
+import type { AppearanceService } from "@keepdear/mobile/src/services/appearance";
 import type { BrowserService } from "@keepdear/mobile/src/services/browser";
 import type { ClipboardService } from "@keepdear/mobile/src/services/clipboard";
 import type { FileService } from "@keepdear/mobile/src/services/files";
@@ -6,6 +7,18 @@ import type { HapticsService } from "@keepdear/mobile/src/services/haptics";
 import type { ScreenPrivacyService } from "@keepdear/mobile/src/services/screenPrivacy";
 import type { SharedFile, SharedLink, SharingService } from "@keepdear/mobile/src/services/sharing";
 import type { SplashService } from "@keepdear/mobile/src/services/splash";
+
+export type FakeAppearance = AppearanceService & { theme: string };
+
+export function createFakeAppearance(): FakeAppearance {
+  const appearance: FakeAppearance = {
+    theme: "system",
+    setTheme(theme) {
+      appearance.theme = theme;
+    },
+  };
+  return appearance;
+}
 
 export type FakeBrowser = BrowserService & { openedLinks: string[]; systemSettingsCount: number };
 

@@ -33,7 +33,7 @@ export { type MenuAction, useActionMenu } from "./overlays/actionMenu";
 export { useConfirm, useConfirmDiscard } from "./overlays/confirm";
 export { useCurrentSheet } from "./overlays/OverlayLayer";
 export { Sheet } from "./overlays/Sheet";
-export { SheetHost, useSheet } from "./overlays/SheetHost";
+export { SheetHost, useDismissSheets, useSheet } from "./overlays/SheetHost";
 export { useShowToast } from "./overlays/ToastHost";
 export { NavigationBar, TitleBar } from "./pages/bars";
 export { ListPage } from "./pages/ListPage";

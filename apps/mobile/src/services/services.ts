@@ -1,4 +1,5 @@
 import type { Transport } from "@keepdear/api";
+import type { AppearanceService } from "./appearance";
 import type { AppleAuthenticationService } from "./appleAuthentication";
 import type { BillingService } from "./billing";
 import type { BiometricsService } from "./biometrics";
@@ -29,6 +30,7 @@ import type { KeyValueStorage } from "./storage";
 
 /** Everything that the app needs from the device. An entry file supplies the implementations. */
 export type Services = {
+  appearance: AppearanceService;
   appleAuthentication: AppleAuthenticationService;
   billing: BillingService;
   biometrics: BiometricsService;

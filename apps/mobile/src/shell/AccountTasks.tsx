@@ -6,11 +6,13 @@ import { usePurchaseConfirmation } from "../features/paywall/hooks";
 import { usePhotoUploads } from "../features/photos";
 import { useReminderScheduling } from "../features/reminders";
 import { useVaultDeletion } from "../features/vault/useVaultDeletion";
+import { useLinkDismissal } from "./useLinkDismissal";
 import { useRefusalToasts } from "./useRefusalToasts";
 
 /** Runs each feature's background work for as long as a user is signed in. */
 export function AccountTasks(): null {
   useRefusalToasts();
+  useLinkDismissal();
   usePhotoUploads();
   useReminderScheduling();
   usePendingShare();

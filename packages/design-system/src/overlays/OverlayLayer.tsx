@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type RefObject, useRef } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from "react";
 import { Easing, Keyboard, Pressable, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
@@ -38,6 +45,8 @@ export function useCurrentSheet(): CurrentSheet {
 interface OverlayLayerProps {
   entry: OverlayEntry;
   isTopmost: boolean;
+  /** Each increase acts as a press on the backdrop. */
+  dismissalCount: number;
   onClose: () => void;
   onRemove: () => void;
 }
@@ -45,6 +54,7 @@ interface OverlayLayerProps {
 export function OverlayLayer({
   entry,
   isTopmost,
+  dismissalCount,
   onClose,
   onRemove,
 }: OverlayLayerProps): ReactElement {
@@ -76,6 +86,12 @@ export function OverlayLayer({
   function requestDismiss() {
     (handlersRef.current?.onDismissRequest ?? close)();
   }
+
+  const initialDismissalCount = useRef(dismissalCount);
+  const dismissIfOpen = useEffectEvent(() => isOpen && requestDismiss());
+  useEffect(() => {
+    if (dismissalCount > initialDismissalCount.current) dismissIfOpen();
+  }, [dismissalCount]);
 
   function finishClosing() {
     const onSheetClosed = handlersRef.current?.onClosed;

@@ -5,6 +5,7 @@ import {
   useCallback,
   useReducer,
   useRef,
+  useState,
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useRequiredContext } from "../useRequiredContext";
@@ -14,6 +15,7 @@ import { type Overlay, reduceOverlayStack } from "./overlayStack";
 type OpenOverlay = (overlay: Omit<Overlay, "id">) => void;
 
 const OpenOverlayContext = createContext<OpenOverlay | null>(null);
+const DismissAllContext = createContext<(() => void) | null>(null);
 
 /**
  * Renders the sheets and dialogs that its descendants open, above `children` and with the React
@@ -30,12 +32,15 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     dispatch({ type: "open", overlay: { ...overlay, id: lastId.current } });
   }, []);
 
+  const [dismissalCount, setDismissalCount] = useState(0);
+  const dismissAll = useCallback(() => setDismissalCount((count) => count + 1), []);
+
   const topmostId = entries.filter((entry) => entry.status === "open").at(-1)?.id;
   return (
     <OpenOverlayContext value={openOverlay}>
       <View style={styles.fill}>
         <View aria-hidden={topmostId !== undefined} collapsable={false} style={styles.fill}>
-          {children}
+          <DismissAllContext value={dismissAll}>{children}</DismissAllContext>
         </View>
         {entries
           .filter((entry) => entry.status !== "queued")
@@ -44,6 +49,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
               key={entry.id}
               entry={entry}
               isTopmost={entry.id === topmostId}
+              dismissalCount={dismissalCount}
               onClose={() => dispatch({ type: "close", id: entry.id })}
               onRemove={() => dispatch({ type: "remove", id: entry.id })}
             />
@@ -61,6 +67,11 @@ export function useOpenOverlay(): OpenOverlay {
 export function useSheet(): (render: Overlay["render"]) => void {
   const openOverlay = useOpenOverlay();
   return useCallback((render) => openOverlay({ kind: "sheet", render }), [openOverlay]);
+}
+
+/** Returns a function that dismisses the host's open sheets. One with unsaved input asks first. */
+export function useDismissSheets(): () => void {
+  return useRequiredContext(DismissAllContext, "SheetHost");
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

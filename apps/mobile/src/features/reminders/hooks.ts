@@ -1,3 +1,4 @@
+import { useDismissSheets } from "@keepdear/design-system";
 import { type Href, router } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "zustand";
@@ -13,11 +14,16 @@ const getScheduler = memoizeByInstance((services: Services) => new ReminderSched
 export function useReminderScheduling(): void {
   const services = useServices();
   const account = useAccount();
+  const dismissSheets = useDismissSheets();
   useEffect(() => getScheduler(services).watchAccount(account), [services, account]);
   // `planReminders` builds each path from a route, which the stored string's type does not record.
   useEffect(
-    () => services.push.subscribeToTaps((path) => router.navigate(path as Href)),
-    [services],
+    () =>
+      services.push.subscribeToTaps((path) => {
+        dismissSheets();
+        router.navigate(path as Href);
+      }),
+    [dismissSheets, services],
   );
 }
 

@@ -1,6 +1,7 @@
 import { networkTransport } from "@keepdear/api";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "../services";
+import { nativeAppearance } from "./appearance";
 import { nativeAppleAuthentication } from "./appleAuthentication";
 import { unavailableBilling } from "./billing";
 import { nativeBiometrics } from "./biometrics";
@@ -31,6 +32,7 @@ import { createNativeSplash } from "./splash";
 /** Call once, at module scope of an entry file, so that the splash screen is held in time. */
 export function createNativeServices(): Services {
   return {
+    appearance: nativeAppearance,
     appleAuthentication: nativeAppleAuthentication,
     billing: unavailableBilling,
     biometrics: nativeBiometrics,
