@@ -1,6 +1,6 @@
-import { SheetHost } from "@keepdear/design-system";
 import { Stack } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { RouteSheetHost } from "../components/RouteSheetHost";
 import { useOnboardedAccount } from "../session/hooks";
 import { AccountContext } from "../session/SessionContext";
 import { SignInRedirect } from "../session/SignInRedirect";
@@ -13,10 +13,10 @@ export function SignedInLayout(): ReactElement {
   if (!account) return <SignInRedirect shouldReturn={isOpenedSignedOut} />;
   return (
     <AccountContext key={account.userId} value={account}>
-      <SheetHost>
+      <RouteSheetHost>
         <AccountTasks />
         <Stack screenOptions={{ headerShown: false }} />
-      </SheetHost>
+      </RouteSheetHost>
     </AccountContext>
   );
 }

@@ -1,6 +1,7 @@
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { router } from "expo-router";
+import { BackHandler, Linking } from "react-native";
 import { redirectSystemPath } from "../app/+native-intent";
 
 async function openSettingsSheet(rowName: RegExp) {
@@ -39,6 +40,20 @@ test("an incoming link asks before closing a sheet with typed text", async () =>
   await receiveLink();
 
   expect(screen.getByRole("button", { name: "Keep editing" })).toBeOnTheScreen();
+});
+
+test("a covered sheet leaves the back button to the screen above it", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  const app = await openSettingsSheet(/^Theme/);
+  const [, sheetListener] = addListener.mock.lastCall;
+  await act(() => router.push("/w/unknown"));
+  await advanceTimers(1_000);
+
+  await act(() => sheetListener());
+  await advanceTimers(1_000);
+
+  expect(app.getPathname()).toBe("/settings");
+  expect(screen.getByRole("radio", { name: "Dark" })).toBeOnTheScreen();
 });
 
 test.each([

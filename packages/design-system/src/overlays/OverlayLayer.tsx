@@ -47,6 +47,7 @@ interface OverlayLayerProps {
   isTopmost: boolean;
   /** Each increase acts as a press on the backdrop. */
   dismissalCount: number;
+  onBackPress: (() => void) | undefined;
   onClose: () => void;
   onRemove: () => void;
 }
@@ -55,6 +56,7 @@ export function OverlayLayer({
   entry,
   isTopmost,
   dismissalCount,
+  onBackPress,
   onClose,
   onRemove,
 }: OverlayLayerProps): ReactElement {
@@ -123,7 +125,7 @@ export function OverlayLayer({
         customBackdrop={
           <Pressable aria-hidden tabIndex={-1} onPress={requestDismiss} style={styles.backdrop} />
         }
-        onBackButtonPress={requestDismiss}
+        onBackButtonPress={onBackPress ?? requestDismiss}
         onAccessibilityEscape={requestDismiss}
         onModalHide={finishClosing}
         style={styles.modal}

@@ -17,12 +17,18 @@ type OpenOverlay = (overlay: Omit<Overlay, "id">) => void;
 const OpenOverlayContext = createContext<OpenOverlay | null>(null);
 const DismissAllContext = createContext<(() => void) | null>(null);
 
+interface SheetHostProps {
+  /** Runs for Android's back button instead of dismissing, while a screen covers the host. */
+  onBackPress?: () => void;
+  children: ReactNode;
+}
+
 /**
  * Renders the sheets and dialogs that its descendants open, above `children` and with the React
  * contexts of its own position. They are ordinary views rather than native modals, because iOS
  * drops a modal that is presented over a sibling or during a dismissal.
  */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ onBackPress, children }: SheetHostProps): ReactElement {
   const [entries, dispatch] = useReducer(reduceOverlayStack, []);
   const lastId = useRef(0);
 
@@ -50,6 +56,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
               entry={entry}
               isTopmost={entry.id === topmostId}
               dismissalCount={dismissalCount}
+              onBackPress={onBackPress}
               onClose={() => dispatch({ type: "close", id: entry.id })}
               onRemove={() => dispatch({ type: "remove", id: entry.id })}
             />

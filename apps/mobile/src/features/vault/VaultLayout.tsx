@@ -1,16 +1,11 @@
-import {
-  EmptyView,
-  ScrollPage,
-  SheetHost,
-  SkeletonRows,
-  useConfirmDiscard,
-} from "@keepdear/design-system";
+import { EmptyView, ScrollPage, SkeletonRows, useConfirmDiscard } from "@keepdear/design-system";
 import { Stack, usePreventRemove } from "expo-router";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BackBar } from "../../components/BackBar";
+import { RouteSheetHost } from "../../components/RouteSheetHost";
 import { LockedView } from "./lock/LockedView";
 import { useIsUnlocked, useVaultLock } from "./lock/useVaultLock";
 import { useOpenVault } from "./useOpenVault";
@@ -64,9 +59,9 @@ function VaultScreens(controls: VaultControls): ReactElement {
   if (vault) {
     return (
       <VaultContext value={{ ...vault, ...controls }}>
-        <SheetHost>
+        <RouteSheetHost>
           <Stack screenOptions={{ headerShown: false }} />
-        </SheetHost>
+        </RouteSheetHost>
       </VaultContext>
     );
   }
