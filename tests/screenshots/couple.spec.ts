@@ -2,12 +2,7 @@ import type { Page } from "@playwright/test";
 import { GUEST_STATES } from "../support/playwright/guestStates";
 import { expect, test } from "../support/playwright/screenshotFixtures";
 
-const now = "2027-01-10T10:00:00Z";
 const LIST_PATH = "/w/sample-birthday-list-0";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 function disconnectDevice(page: Page): Promise<void> {
   return page.evaluate(() => keepdearControls.services.network.setOnline(false));
@@ -30,21 +25,21 @@ for (const [name, scenario, path, text] of [
   ["list-signed-out-owner", "couple-signed-out-owner", LIST_PATH, "No peeking"],
 ] as const) {
   test(`couple: ${name}`, async ({ page, openApp, capture }) => {
-    await openApp({ scenario, path, now });
+    await openApp({ scenario, path });
     await expect(page.getByText(text).last()).toBeVisible();
     await capture(`couple-${name}`);
   });
 }
 
-test("couple: linking", async ({ page, openApp, capture }) => {
-  await openApp({ scenario: "couple-invited", path: "/couple", now });
+test("couple: linking", async ({ page, openApp, capture, pressButton }) => {
+  await openApp({ scenario: "couple-invited", path: "/couple" });
   await expect(page.getByText("Better with two")).toBeVisible();
   await capture("couple-invite");
-  await pressButton(page, "Invite your partner");
+  await pressButton("Invite your partner");
   await expect(page.getByText("Works once")).toBeVisible();
   await capture("couple-waiting");
 
-  await pressButton(page, "Enter their code instead");
+  await pressButton("Enter their code instead");
   const codeField = page.getByRole("textbox", { name: "Invite code" });
   await codeField.fill("ABC123");
   await expect(page.getByText("Code not found")).toBeVisible();
@@ -54,55 +49,55 @@ test("couple: linking", async ({ page, openApp, capture }) => {
   await capture("couple-join");
 });
 
-test("couple: dev panel", async ({ page, appUrl, capture }) => {
+test("couple: dev panel", async ({ page, appUrl, capture, pressButton }) => {
   // Launch options hide the panel, so this test opens the preview as a developer does.
   await page.goto(`${appUrl}/couple?scenario=couple-unpaid`);
-  await pressButton(page, "Dev panel");
+  await pressButton("Dev panel");
   await capture("couple-dev-panel");
   await page.getByRole("radio", { name: "Fail" }).click();
-  await pressButton(page, /^Subscribe/);
+  await pressButton(/^Subscribe/);
   await expect(page.getByText("The store couldn't finish")).toBeVisible();
   await capture("couple-paywall-failed");
 });
 
-test("couple: paywall", async ({ page, openApp, capture }) => {
-  await openApp({ scenario: "couple-unpaid", path: "/couple", now });
+test("couple: paywall", async ({ page, openApp, capture, pressButton }) => {
+  await openApp({ scenario: "couple-unpaid", path: "/couple" });
   await expect(page.getByText("Lifetime")).toBeVisible();
   await capture("couple-paywall");
   await page.evaluate(() => void keepdearControls.server?.failRequests("network"));
-  await pressButton(page, /^Subscribe/);
+  await pressButton(/^Subscribe/);
   await disconnectDevice(page);
   await expect(page.getByText("Your payment went through")).toBeVisible();
   await capture("couple-paywall-unconfirmed");
 });
 
-test("couple: chat", async ({ page, openApp, capture }) => {
-  await openApp({ scenario: "couple", path: "/more", now });
+test("couple: chat", async ({ page, openApp, capture, pressButton, selectTab }) => {
+  await openApp({ scenario: "couple", path: "/more" });
   await expect(page.getByText("2 new messages")).toBeVisible();
   await capture("couple-unread");
-  await page.getByRole("tab", { name: "Home" }).click();
-  await pressButton(page, "Chat, 2 unread");
+  await selectTab("Home");
+  await pressButton("Chat, 2 unread");
   await disconnectDevice(page);
   const composer = page.getByRole("textbox", { name: "Message" });
   await composer.fill("Deal. Calling them on Tuesday");
-  await pressButton(page, "Send");
+  await pressButton("Send");
   await expect(page.getByText("Waiting to send")).toBeVisible();
   await capture("couple-chat");
   await composer.fill("One more thing. ".repeat(126));
   await capture("couple-chat-too-long");
 });
 
-test("couple: guest view", async ({ page, openApp, capture }) => {
-  await openApp({ scenario: "couple", path: LIST_PATH, now });
+test("couple: guest view", async ({ page, openApp, capture, pressButton }) => {
+  await openApp({ scenario: "couple", path: LIST_PATH });
   await expect(page.getByText("Jo's wishlist")).toBeVisible();
   await capture("couple-list");
-  await pressButton(page, "Reserve, Wireless headphones");
+  await pressButton("Reserve, Wireless headphones");
   await capture("couple-list-reserve");
-  await pressButton(page, "Reserve in secret");
-  await pressButton(page, "Chip in, Espresso grinder");
+  await pressButton("Reserve in secret");
+  await pressButton("Chip in, Espresso grinder");
   await page.getByLabel("Your share").fill("30");
   await capture("couple-list-pledge");
-  await pressButton(page, "Chip in");
+  await pressButton("Chip in");
   await expect(page.getByText("You chipped in")).toBeVisible();
   await disconnectDevice(page);
   await capture("couple-list-reserved-offline");

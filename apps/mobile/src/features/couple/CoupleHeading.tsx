@@ -47,7 +47,7 @@ export function CoupleHeading({ partner, title, message }: CoupleHeadingProps): 
           )}
         </View>
       </Inline>
-      <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.25}>
         {title}
       </Text>
       <Text tone="secondary" align="center">

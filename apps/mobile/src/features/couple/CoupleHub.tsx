@@ -32,7 +32,7 @@ type CoupleHubProps = { couple: Couple; partner: Partner };
 export function CoupleHub({ couple, partner }: CoupleHubProps): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
-  const name = partner.displayName;
+  const name = getFirstName(partner);
   return (
     <ScrollPage
       hasGradient
@@ -43,7 +43,7 @@ export function CoupleHub({ couple, partner }: CoupleHubProps): ReactElement {
     >
       <CoupleHeading
         partner={partner}
-        title={t("couple.hub.title", { userName: user.displayName, name })}
+        title={t("couple.hub.title", { userName: getFirstName(user), name })}
         message={t("couple.hub.message")}
       />
       <Stack>
@@ -72,6 +72,10 @@ export function CoupleHub({ couple, partner }: CoupleHubProps): ReactElement {
       </Stack>
     </ScrollPage>
   );
+}
+
+function getFirstName({ displayName }: { displayName: string }): string {
+  return displayName.replace(/\s.*/, "");
 }
 
 function ChatRow({ partner }: { partner: Partner }): ReactElement {

@@ -190,6 +190,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: "100%",
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
   },
   host: { flexShrink: 1 },
   buttons: { marginTop: spacing.xs },
