@@ -46,6 +46,13 @@ impl Price {
             .contains(&amount)
             .then_some(Self { amount, currency })
     }
+
+    /// Like `parse`, but rejects excess decimals: a displayed `$19.990` is in pesos, not US dollars.
+    pub fn parse_displayed(number: &str, currency: Currency) -> Option<Self> {
+        let (_, fraction) = split_number(number, currency)?;
+        let max_digit_count = usize::from(currency.exponent()?).max(2);
+        Self::parse(number, currency).filter(|_| fraction.len() <= max_digit_count)
+    }
 }
 
 /// Splits `number` into its integer and fraction digits. Irregular groups, as in a date, give `None`.

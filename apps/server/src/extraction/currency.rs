@@ -10,19 +10,20 @@ use url::Url;
 /// Space-separated lowercase symbols, and the currencies that they can mean. The first is the default.
 #[rustfmt::skip]
 const SYMBOL_TABLE: &[(&str, &[Currency])] = &[
-    ("$ ＄", &[USD, CAD, AUD, NZD, SGD, HKD, TWD, MXN, ARS, CLP, COP, UYU, DOP, BRL]),
-    ("€ euro euros евро", &[EUR]), ("£ ￡", &[GBP, EGP]), ("¥ ￥", &[JPY, CNY]), ("元", &[CNY, TWD, HKD]),
-    ("us$ u$s", &[USD]), ("c$ ca$ cdn$ can$", &[CAD]), ("a$ au$", &[AUD]), ("nz$", &[NZD]),
-    ("s$ sg$", &[SGD]), ("hk$", &[HKD]), ("nt$ ntd", &[TWD]), ("mx$", &[MXN]), ("r$", &[BRL]),
-    ("kr kr. :-", &[SEK, NOK, DKK, ISK]), ("fr. sfr.", &[CHF]), ("zł zl", &[PLN]), ("kč", &[CZK]),
-    ("ft", &[HUF]), ("lei", &[RON, MDL]), ("kn", &[HRK]), ("лв лв.", &[BGN]), ("km", &[BAM]),
-    ("din din. дин дин.", &[RSD]), ("ден ден.", &[MKD]), ("₴ грн грн.", &[UAH]), ("₸ тг тг.", &[KZT]),
-    ("₽ руб руб. рублей р р. rur", &[RUB, BYN]), ("₺ tl", &[TRY]), ("₾", &[GEL]), ("₼", &[AZN]),
-    ("₹", &[INR]), ("rs rs. ₨", &[INR, PKR, LKR, NPR]), ("৳ tk tk.", &[BDT]), ("円", &[JPY]),
-    ("₩ 원", &[KRW]), ("฿ บาท", &[THB]), ("₫ đ vnđ", &[VND]), ("rp rp.", &[IDR]), ("rm", &[MYR]),
-    ("₱", &[PHP]), ("₪ ש\"ח", &[ILS]), ("ر.س ر.س. ريال sr", &[SAR, QAR, OMR]), ("د.إ درهم dh dhs", &[AED, MAD]),
+    ("$ ＄ dollars", &[USD, CAD, AUD, NZD, SGD, HKD, TWD, MXN, ARS, CLP, COP, UYU, DOP, BRL]),
+    ("€ eur euro euros евро ευρώ", &[EUR]), ("£ ￡", &[GBP, EGP]), ("¥ ￥", &[JPY, CNY]), ("元 圓", &[CNY, TWD, HKD]),
+    ("us$ u$s usd", &[USD]), ("c$ ca$ cdn$ can$", &[CAD]), ("a$ au$", &[AUD]), ("nz$", &[NZD]),
+    ("s$ sg$", &[SGD]), ("hk$", &[HKD]), ("nt$ ntd", &[TWD]), ("mx$", &[MXN]), ("r$ reais", &[BRL]),
+    ("kr kr. :- kronor kroner", &[SEK, NOK, DKK, ISK]), ("fr. sfr.", &[CHF]), ("zł zl złotych", &[PLN]), ("kč korun", &[CZK]),
+    ("ft forint", &[HUF]), ("lei ron", &[RON, MDL]), ("kn", &[HRK]), ("лв лв. лева", &[BGN]), ("km", &[BAM]),
+    ("din din. дин дин.", &[RSD]), ("ден ден.", &[MKD]), ("₴ грн грн. гривень", &[UAH]), ("₸ тг тг. тенге", &[KZT]),
+    ("₽ руб руб. рубль рубля рублей р р. rur", &[RUB, BYN]), ("₺ tl lira", &[TRY]), ("₾", &[GEL]), ("₼", &[AZN]),
+    ("₹ रु", &[INR]), ("rs rs. ₨", &[INR, PKR, LKR, NPR]), ("৳ tk tk.", &[BDT]), ("円 yen", &[JPY]),
+    ("₩ 원", &[KRW]), ("฿ บาท", &[THB]), ("₫ đ vnđ đồng", &[VND]), ("rp rp.", &[IDR]), ("rm", &[MYR]),
+    ("₱", &[PHP]), ("₪ ש\"ח ש״ח", &[ILS]), ("ر.س ر.س. ريال sr", &[SAR, QAR, OMR]), ("د.إ درهم dh dhs", &[AED, MAD]),
     ("د.ك kd", &[KWD]), ("ج.م جنيه", &[EGP]), ("₦", &[NGN]), ("ksh", &[KES]), ("r", &[ZAR]),
-    ("s/ s/.", &[PEN]),
+    ("s/ s/. soles", &[PEN]), ("rmb", &[CNY]), ("֏ դր.", &[AMD]), ("сум so'm", &[UZS]), ("сом", &[KGS]),
+    ("₡", &[CRC]), ("₲", &[PYG]), ("rd$", &[DOP]), ("د.ت", &[TND]), ("دج د.ج", &[DZD]), ("ر.ق", &[QAR]),
 ];
 
 /// Symbols that are also words or units. They count only on a page with a hint of their currency.
@@ -47,7 +48,7 @@ const LANGUAGE_TABLE: &[(&str, Currency)] = &[
     ("ko", KRW), ("th", THB), ("vi", VND), ("id", IDR), ("he", ILS),
 ];
 
-const MAX_SYMBOL_CHARS: usize = 6;
+const MAX_SYMBOL_CHARS: usize = 7;
 
 static CURRENCIES_BY_SYMBOL: LazyLock<HashMap<&str, &[Currency]>> = LazyLock::new(|| {
     SYMBOL_TABLE

@@ -8,13 +8,9 @@ use super::document::select_elements;
 use super::structured::DeclaredPrice;
 use super::text::{Pattern, read_element_text};
 
-/// Prefixes of `:amount` and `:currency` tags. A sale price replaces the regular one.
-const PRICE_PREFIXES: [&str; 4] = [
-    "product:sale_price",
-    "product:price",
-    "og:price",
-    "og:product:price",
-];
+/// Prefixes of `:amount` and `:currency` tags.
+const PRICE_PREFIXES: [&str; 3] = ["product:price", "og:price", "og:product:price"];
+const SALE_PRICE_PREFIX: &str = "product:sale_price";
 
 static PRICE_LABEL: Pattern =
     Pattern::new("^(price|preis|prix|precio|prezzo|preço|prijs|cena|цена)$");
@@ -71,16 +67,22 @@ impl<'a> MetaTags<'a> {
             .find_map(|prefix| self.get_content(&format!("{prefix}:currency")))
     }
 
+    fn get_price(&self, prefix: &str) -> Option<DeclaredPrice> {
+        let amount = self
+            .get_content(&format!("{prefix}:amount"))
+            .or_else(|| self.get_content(prefix))?;
+        let currency = self.get_content(&format!("{prefix}:currency"));
+        Some(DeclaredPrice::new(amount, currency))
+    }
+
+    pub fn get_sale_price(&self) -> Option<DeclaredPrice> {
+        self.get_price(SALE_PRICE_PREFIX)
+    }
+
     pub fn get_prices(&self) -> Vec<DeclaredPrice> {
-        let product_prices = PRICE_PREFIXES.iter().filter_map(|prefix| {
-            let amount = self
-                .get_content(&format!("{prefix}:amount"))
-                .or_else(|| self.get_content(prefix))?;
-            Some(DeclaredPrice::new(
-                amount,
-                self.get_content(&format!("{prefix}:currency")),
-            ))
-        });
+        let product_prices = PRICE_PREFIXES
+            .iter()
+            .filter_map(|prefix| self.get_price(prefix));
         let twitter_prices = (1..=2).filter_map(|index| {
             let label = self.get_content(&format!("twitter:label{index}"))?;
             let amount = self.get_content(&format!("twitter:data{index}"))?;

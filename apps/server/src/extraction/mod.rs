@@ -9,6 +9,7 @@ mod meta_tags;
 mod page_text;
 mod price;
 mod routes;
+mod scripts;
 mod shops;
 mod structured;
 #[cfg(test)]

@@ -21,8 +21,9 @@ const INLINE_TAGS: [&str; 22] = [
     "small", "span", "strike", "strong", "sub", "sup", "td",
 ];
 
-static FRACTION_NAME: Pattern =
-    Pattern::new(r"cents|centimes|centavos|decimal|fraction|penn|pence|super|grosz");
+static FRACTION_NAME: Pattern = Pattern::new(
+    r"cents|centimes|centavos|decimal|fraction|mantissa|penn|pence|super|grosz|\b(cent|dec|frac)\b",
+);
 /// Two digits after a separator or a euro sign, or alone.
 static FRACTION: Pattern = Pattern::new(r"^([.,€]\x20?)?[0-9]{2}(\x20?[^0-9.,%\x20]{1,4}\.?)?$");
 
@@ -189,13 +190,24 @@ impl<'a> PageText<'a> {
             && next
                 .trim_start_matches(['$', '€', '£', ' '])
                 .starts_with(is_digit);
-        let is_label_or_symbol =
-            previous.ends_with([':', '：']) || is_currency_sign(previous) || is_currency_sign(next);
+        // A sign whose amount a script fills in must not attach to a number elsewhere on the page.
+        let is_attached_sign = (is_currency_sign(previous) || is_currency_sign(next))
+            && self.has_close_ancestor(previous_index, span_index);
+        let is_label_or_symbol = previous.ends_with([':', '：']) || is_attached_sign;
         if is_second_number || (self.has_pending_line_break && !is_label_or_symbol) {
             "\n"
         } else {
             " "
         }
+    }
+
+    /// Whether the span at `index`, its parent or its grandparent is one of those of `other_index`.
+    fn has_close_ancestor(&self, index: usize, other_index: usize) -> bool {
+        let get_lineage = |index| {
+            std::iter::successors(Some(index), |index: &usize| self.spans[*index].parent_index)
+                .take(3)
+        };
+        get_lineage(index).any(|index| get_lineage(other_index).any(|other| other == index))
     }
 
     fn is_fraction_markup(&self, span_index: usize) -> bool {
@@ -204,10 +216,25 @@ impl<'a> PageText<'a> {
         // As in `<b>$19<span>99</span></b>`.
         let is_nested_in_previous =
             span.parent_index == self.text_nodes.last().map(|(_, index)| *index);
-        span.get_tag() == "sup"
-            || parent.is_some_and(|parent| parent.get_tag() == "sup")
-            || (is_nested_in_previous && !self.has_pending_line_break)
+        let is_raised_or_lowered = |span: &Span| ["sup", "sub"].contains(&span.get_tag());
+        is_raised_or_lowered(span)
+            || parent.is_some_and(is_raised_or_lowered)
+            || (!self.has_pending_line_break
+                && (is_nested_in_previous || self.follows_integer_sibling(span)))
             || FRACTION_NAME.is_match(span.get_name_words())
+    }
+
+    /// As in `<p class="price"><b>19</b><b>99</b> €</p>`.
+    fn follows_integer_sibling(&self, span: &Span) -> bool {
+        let (Some(&(start, index)), Some(parent_index)) =
+            (self.text_nodes.last(), span.parent_index)
+        else {
+            return false;
+        };
+        self.spans[index].parent_index == span.parent_index
+            && !["del", "s"].contains(&self.spans[index].get_tag())
+            && self.text[start..].bytes().all(|byte| byte.is_ascii_digit())
+            && self.spans[parent_index].get_name_words().contains("price")
     }
 }
 

@@ -19,6 +19,9 @@ const MAX_HEADING_COUNT: usize = 5;
 const H1_BONUS: f32 = 0.45;
 /// The similarity to a page title that one of several `<h1>` needs.
 const MIN_H1_SIMILARITY: f32 = 0.1;
+/// The score of any element that repeats the start of a page title.
+const TITLE_COPY_SCORE: f32 = 0.6;
+const MIN_TITLE_COPY_BYTES: usize = 10;
 
 static HEADING_NAME: Pattern = Pattern::new(r"\b(product|prod|item|goods)?(name|title)\b");
 static LOGO_NAME: Pattern = Pattern::new(r"logo|site\ (title|name)");
@@ -66,14 +69,46 @@ pub fn find_headings(page_text: &PageText, meta_tags: &MetaTags) -> Vec<Heading>
         .iter()
         .map(|(score, _)| *score)
         .fold(min_score, f32::max);
-    scored
+    let best = scored
         .into_iter()
         .filter(|(score, _)| *score >= best_score)
+        .map(|(_, span)| span);
+    let copies = if best_score < TITLE_COPY_SCORE {
+        find_title_copies(page_text, meta_tags)
+    } else {
+        Vec::new()
+    };
+    let spans = if copies.is_empty() {
+        best.collect()
+    } else {
+        copies
+    };
+    spans
+        .into_iter()
         .take(MAX_HEADING_COUNT)
-        .map(|(_, span)| Heading {
+        .map(|span| Heading {
             text: normalize_text(page_text.get_span_text(span)),
             range: span.range.clone(),
         })
+        .collect()
+}
+
+/// The innermost elements, other than links, whose text is at least the first third of a page title.
+fn find_title_copies<'a>(page_text: &'a PageText, meta_tags: &MetaTags) -> Vec<&'a Span<'a>> {
+    let titles: Vec<String> = meta_tags.get_titles().map(fold_name).collect();
+    let is_copy = |span: &&Span| {
+        let name = fold_name(page_text.get_span_text(span));
+        name.len() >= MIN_TITLE_COPY_BYTES
+            && titles
+                .iter()
+                .any(|title| title.starts_with(&name) && 3 * name.len() >= title.len())
+    };
+    page_text
+        .spans
+        .iter()
+        .filter(|span| span.range.len() <= MAX_HEADING_BYTES && span.get_tag() != "a")
+        .filter(|span| span.element.child_elements().next().is_none())
+        .filter(is_copy)
         .collect()
 }
 

@@ -7,7 +7,7 @@ use super::item::{Item, Value};
 use crate::extraction::document::select_elements;
 
 /// Parsed JSON takes up to a hundred times the memory of its source.
-const MAX_TOTAL_BYTES: usize = 1024 * 1024;
+pub const MAX_TOTAL_BYTES: usize = 1024 * 1024;
 const MAX_ARRAY_LENGTH: usize = 250;
 const MAX_KEY_BYTES: usize = 100;
 
@@ -39,7 +39,7 @@ fn parse_script(source: &str) -> Option<Json> {
     serde_json_lenient::from_str_lenient(value).ok()
 }
 
-fn add_json(item: &mut Item, name: &str, json: Json) {
+pub fn add_json(item: &mut Item, name: &str, json: Json) {
     match json {
         Json::Null => {}
         Json::Bool(flag) => item.add_property(name, Value::Text(flag.to_string())),

@@ -4,6 +4,7 @@ mod item;
 mod json_ld;
 mod microdata;
 mod offers;
+mod page_state;
 
 use std::collections::HashMap;
 
@@ -12,6 +13,7 @@ use url::Url;
 
 use super::text::{measure_similarity, normalize_text, truncate_chars};
 use item::{Item, Value};
+pub use page_state::read_state_prices;
 
 const PRODUCT_TYPES: [&str; 5] = [
     "product",
@@ -32,6 +34,7 @@ const MAX_PRODUCT_COUNT: usize = 100;
 const MIN_NAME_SIMILARITY: f32 = 0.4;
 
 /// A price in machine-readable markup, as written.
+#[derive(Clone)]
 pub struct DeclaredPrice {
     pub amount: String,
     pub currency: Option<String>,

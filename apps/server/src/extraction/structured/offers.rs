@@ -1,5 +1,7 @@
 //! Reads the prices of a schema.org product from its offers and variants.
 
+use std::collections::HashSet;
+
 use url::Url;
 
 use super::item::Item;
@@ -8,9 +10,18 @@ use crate::extraction::text::truncate_chars;
 
 const MAX_OFFER_COUNT: usize = 250;
 const MAX_SPECIFICATION_COUNT: usize = 5;
+/// An item with more distinct prices than a reduced and a regular one holds those of other products.
+const MAX_ITEM_PRICE_COUNT: usize = 2;
 const UNAVAILABLE_TERMS: [&str; 3] = ["outofstock", "soldout", "discontinued"];
 const SECOND_HAND_TERMS: [&str; 3] = ["usedcondition", "refurbishedcondition", "damagedcondition"];
-const REFERENCE_PRICE_TERMS: [&str; 4] = ["listprice", "strikethroughprice", "msrp", "srp"];
+const OTHER_PRICE_TERMS: [&str; 6] = [
+    "listprice",
+    "strikethroughprice",
+    "msrp",
+    "srp",
+    "installment",
+    "downpayment",
+];
 /// Properties of a specification that make it a per-unit, member or instalment price.
 const CONDITIONAL_PRICE_PROPERTIES: [&str; 3] =
     ["referencequantity", "validformembertier", "billingduration"];
@@ -91,9 +102,16 @@ impl<'a> Offer<'a> {
             .get_items(self.item, "pricespecification")
             .take(MAX_SPECIFICATION_COUNT)
             .filter(|specification| is_purchase_price(specification));
-        [self.item]
+        let mut items: Vec<&Item> = [self.item].into_iter().chain(specifications).collect();
+        items.sort_by_key(|item| {
+            (
+                !item.has_term("pricetype", &["saleprice"]),
+                item.has_term("valueaddedtaxincluded", &["false"]),
+            )
+        });
+        items
             .into_iter()
-            .chain(specifications)
+            .filter(|item| !has_unrelated_prices(item))
             .flat_map(|item| {
                 let currency = [item, self.item, self.parent]
                     .into_iter()
@@ -111,9 +129,19 @@ impl<'a> Offer<'a> {
     }
 }
 
+fn has_unrelated_prices(item: &Item) -> bool {
+    let amounts: HashSet<&str> = item
+        .get_texts("price")
+        .take(MAX_SPECIFICATION_COUNT)
+        .map(|amount| truncate_chars(amount, 100))
+        .collect();
+    amounts.len() > MAX_ITEM_PRICE_COUNT
+}
+
 fn is_purchase_price(specification: &Item) -> bool {
     !specification.has_term("type", &["deliverychargespecification"])
-        && !specification.has_term("pricetype", &REFERENCE_PRICE_TERMS)
+        && !specification.has_term("pricetype", &OTHER_PRICE_TERMS)
+        && !specification.has_term("pricecomponenttype", &OTHER_PRICE_TERMS)
         && !CONDITIONAL_PRICE_PROPERTIES
             .iter()
             .any(|name| specification.has_property(name))

@@ -19,6 +19,9 @@ fn reads_regional_number_formats() {
         ("₹1,24,990", "12499000 INR"),
         ("3,980円", "3980 JPY"),
         ("KWD 12.500", "12500 KWD"),
+        ("12,50 Eur", "1250 EUR"),
+        ("350 гривень", "35000 UAH"),
+        ("20 dollars", "2000 USD"),
         ("١٢٦ ر.س", "12600 SAR"),
     ] {
         assert_price(&format!("<p class=price>{printed}</p>"), expected);
@@ -53,6 +56,8 @@ fn resolves_an_ambiguous_symbol_by_domain_path_and_language() {
         ("https://shop.example/mug", "en", "$20", "2000 USD"),
         ("https://shop.com.au/mug", "en-US", "$20", "2000 AUD"),
         ("https://shop.cl/mug", "es", "$19.990", "19990 CLP"),
+        ("https://shop.example/mug", "es", "$19.990", "none"),
+        ("https://shop.example/mug", "en", "a $20 mug", "2000 USD"),
         ("https://shop.co/mug", "en", "$20", "2000 USD"),
         ("https://shop.example/en-ca/mug", "en", "$20", "2000 CAD"),
         ("https://shop.example/mug", "en-NZ", "$20", "2000 NZD"),

@@ -132,7 +132,7 @@ fn replaces_a_declared_price_that_the_page_crosses_out() {
 
 #[test]
 fn replaces_a_price_declared_in_minor_units_or_without_tax() {
-    for declared in ["1190", "10"] {
+    for declared in ["1190", "10", r#""11.900""#] {
         assert_price(
             &format!("{}<p class=price>11,90 €</p>", build_euro_product(declared)),
             "1190 EUR",
@@ -141,26 +141,90 @@ fn replaces_a_price_declared_in_minor_units_or_without_tax() {
 }
 
 #[test]
-fn keeps_a_declared_price_over_an_unrelated_visible_amount() {
+fn keeps_a_declared_price_over_an_inconspicuous_visible_amount() {
     assert_price(
-        &format!("{}<p class=price>3 €</p>", build_euro_product("20")),
+        &format!(
+            "{}<p>A matching lid costs 3 € in our shops.</p>",
+            build_euro_product("20")
+        ),
         "2000 EUR",
     );
 }
 
 #[test]
-fn reads_amazon_by_its_own_selectors() {
-    let html = r#"<span id=productTitle> Stoneware mug </span><img id=landingImage src="/mug.jpg">
-        <span class=priceToPay><span class=a-offscreen> </span><span>£</span><span>12<span>.</span></span><span>99</span></span>"#;
-    let product = extract_at("https://www.amazon.co.uk/dp/1", html);
-    assert_eq!(format_price(&product), "1299 GBP");
-    assert_eq!(product.title.unwrap(), "Stoneware mug");
-    assert_eq!(product.image_url.unwrap().path(), "/mug.jpg");
+fn gives_no_price_when_a_prominent_amount_contradicts_the_declared_price() {
+    for shown in ["3 €", "23,70 €", "90 €"] {
+        assert_price(
+            &format!("{}<p class=price>{shown}</p>", build_euro_product("20")),
+            "none",
+        );
+    }
 }
 
 #[test]
-fn gives_no_price_for_an_amazon_page_without_an_offer() {
-    let html = build_page("<span class=a-price>$29.99</span>");
-    assert!(extract(&html).price.is_some());
-    assert_eq!(extract_at("https://www.amazon.com/dp/1", &html).price, None);
+fn gives_no_price_when_the_declared_price_appears_only_far_from_a_prominent_amount() {
+    let description = "Glazed by hand. ".repeat(50);
+    let body = format!(
+        "{}<p class=price>90 €</p><p>{description}</p><p>20 €</p>",
+        build_euro_product("20")
+    );
+    assert_price(&body, "none");
+}
+
+#[test]
+fn keeps_a_contradicted_declared_price_that_a_script_confirms() {
+    let body = format!(
+        "{}<p class=price>3 €</p><script>track({{price: 20}})</script>",
+        build_euro_product("20")
+    );
+    assert_price(&body, "2000 EUR");
+}
+
+#[test]
+fn prefers_the_displayed_currency_to_a_declared_one_that_the_page_does_not_show() {
+    assert_price(
+        &format!("{}<p class=price>95 zł</p>", build_euro_product("20")),
+        "9500 PLN",
+    );
+}
+
+#[test]
+fn prefers_the_sale_price_meta_tag_to_a_regular_price_in_json_ld() {
+    let meta_tag = r#"<meta property="product:sale_price:amount" content="15">"#;
+    assert_price(
+        &format!("{}{meta_tag}", build_euro_product("20")),
+        "1500 EUR",
+    );
+}
+
+#[test]
+fn prefers_a_sale_price_specification() {
+    let offer = r#"{"price": 30, "priceCurrency": "EUR", "priceSpecification": {"price": 25, "priceType": "SalePrice"}}"#;
+    assert_price(&build_product(offer), "2500 EUR");
+}
+
+#[test]
+fn prefers_a_price_specification_with_tax() {
+    let offer = r#"{"priceCurrency": "EUR", "priceSpecification": [
+        {"price": 10, "valueAddedTaxIncluded": false}, {"price": 12, "valueAddedTaxIncluded": true}]}"#;
+    assert_price(&build_product(offer), "1200 EUR");
+}
+
+#[test]
+fn reads_a_decimal_comma_in_json_ld() {
+    assert_price(&build_euro_product(r#""1.299,90""#), "129990 EUR");
+}
+
+#[test]
+fn skips_the_zero_price_of_a_sold_out_variant() {
+    let offers =
+        r#"[{"price": "0.00", "priceCurrency": "EUR"}, {"price": 14, "priceCurrency": "EUR"}]"#;
+    assert_price(&build_product(offers), "1400 EUR");
+}
+
+#[test]
+fn ignores_the_unscoped_microdata_prices_of_several_products() {
+    let body = "<meta itemprop=priceCurrency content=EUR><meta itemprop=price content=4>
+        <meta itemprop=price content=5><meta itemprop=price content=6>";
+    assert_price(body, "none");
 }

@@ -1,6 +1,8 @@
 mod amounts;
 mod declared_prices;
 mod documents;
+mod large_shops;
+mod script_prices;
 mod titles_and_images;
 mod visible_prices;
 

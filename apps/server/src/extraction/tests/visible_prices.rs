@@ -26,6 +26,8 @@ fn joins_a_price_that_is_split_over_elements() {
         "1.219<sup>99</sup> €",
         "1219<sup>,99</sup>€",
         "1 219<sup>€99</sup>",
+        "<b>1219</b><sub>99</sub> €",
+        "<b>1219</b><b>99</b> €",
         "1219€<sup>99</sup>",
         "€1219<span>99</span>",
         "<span>€</span><span>1,219<span>.</span></span><span>99</span>",
@@ -137,11 +139,100 @@ fn takes_the_gross_price_that_precedes_its_net_price() {
 }
 
 #[test]
-fn gives_no_price_when_a_trade_shop_leads_with_the_net_price() {
+fn takes_the_marked_gross_price_that_follows_its_net_price() {
     assert_price(
         "<p class=price>£10.00 ex VAT</p><p class=price>£12.00 inc VAT</p>",
+        "1200 GBP",
+    );
+}
+
+#[test]
+fn keeps_a_struck_through_amount_excluded_next_to_a_net_price() {
+    assert_price(
+        "<p class=price><del>£12.00</del> £10.00 ex VAT</p>",
+        "1000 GBP",
+    );
+}
+
+#[test]
+fn gives_no_price_for_a_weak_net_price() {
+    assert_price("<p>£10.00 ex VAT</p><button>Add to cart</button>", "none");
+}
+
+#[test]
+fn excludes_member_prices() {
+    assert_excluded(&[
+        "Member price: $5",
+        "$5 with coupon",
+        "<b class=club-price>$5</b>",
+    ]);
+}
+
+#[test]
+fn excludes_currency_conversions() {
+    assert_excluded(&["Approximately US $5", "≈ 5 €"]);
+}
+
+#[test]
+fn takes_the_start_of_a_price_range() {
+    assert_price("<p>$10 – <b class=price>$20</b></p>", "1000 USD");
+}
+
+#[test]
+fn takes_a_regular_price_that_has_no_reduction() {
+    assert_price("<p class=original-price>$20</p>", "2000 USD");
+}
+
+#[test]
+fn takes_the_lower_amount_next_to_a_regular_price() {
+    assert_price(
+        "<p class=price>Regular price $30</p><p>Today</p><p>$24</p>",
+        "2400 USD",
+    );
+}
+
+#[test]
+fn takes_the_lower_amount_when_a_percentage_states_the_reduction() {
+    assert_price("<p class=price>$30</p><p>-20%</p><p>$24</p>", "2400 USD");
+}
+
+#[test]
+fn accepts_an_unmarked_amount_next_to_a_crossed_out_one() {
+    assert_price(
+        "<p><del>$30</del> reduced this week to $24 in all colours</p>",
+        "2400 USD",
+    );
+}
+
+#[test]
+fn keeps_a_price_that_follows_a_free_shipping_badge() {
+    assert_price(
+        "<p><span>送料無料</span><span class=price>3,980円</span></p>",
+        "3980 JPY",
+    );
+}
+
+#[test]
+fn does_not_attach_a_lone_currency_sign_to_a_distant_number() {
+    assert_price(
+        "<ul><li><a><b>42</b></a></li></ul><div><p class=price><b>€</b></p></div>",
         "none",
     );
+}
+
+#[test]
+fn gives_no_price_for_two_weak_amounts_with_similar_scores() {
+    assert_price(
+        "<p>$20</p><p>Large</p><p>Price: $90 and boxed as a gift</p>",
+        "none",
+    );
+}
+
+#[test]
+fn treats_an_element_that_repeats_the_title_as_the_heading() {
+    let html = "<title>Stoneware mug | Acme</title><p>$5</p><p>A different offer every day, for as long as our stock lasts.</p>
+        <div>Stoneware mug</div><p>$20</p>";
+    assert_eq!(format_price(&extract(html)), "2000 USD");
 }
 
 #[test]

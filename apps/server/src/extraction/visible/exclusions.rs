@@ -22,6 +22,9 @@ pub enum Exclusion {
     Shipping,
     Saving,
     AddOn,
+    MemberPrice,
+    Conversion,
+    RangeEnd,
 }
 
 static NAVIGATION_NAME: Pattern = Pattern::new(
@@ -33,13 +36,14 @@ static RELATED_NAME: Pattern = Pattern::new(
     |\balso\b|accessories|suggest|bought\ together|other\ products|\bproducts?\ (grid|tile|miniature)\b",
 );
 static CROSSED_OUT_NAME: Pattern = Pattern::new(
-    r"\b(old|was|before|previous|prev|former|original|rrp|msrp|uvp|compare|crossed|barre|barred|barrato|tachado|antes)\b
-    |strike|streich|line\ through|oldprice|priceold|wasprice|\blist\ ?price|price\ list\b|(retail|full)\ price",
+    r"\b(old|was|before|previous|prev|former|rrp|msrp|uvp|compare|crossed|barre|barred|barrato|tachado|antes)\b
+    |strike|streich|line\ through|oldprice|priceold|wasprice",
 );
 static CROSSED_OUT_BEFORE: Pattern = Pattern::new(
     r"(\b(was|r\.?r\.?p|m\.?s\.?r\.?p|m\.?r\.?p|uvp|statt|vorher|bisher|antes|anziché|au\ lieu\ de|originally|previously
-    |compare\ at|(list|retail|old|original)\ price|prix\ (conseillé|initial)|listino|adviesprijs|старая\ цена)
-    |原價|原价|定價|市價|建議售價|定価)[\s.:：*]*$",
+    |compare\ at|(list|retail|old|original)\ price|prix\ (conseillé|initial)|listino|adviesprijs|старая\ цена
+    |ancien\ prix|prix\ public|precio\ (anterior|original)|preço\ anterior|původní\ cena|stara\ cena|cena\ katalogowa|førpris)
+    |原價|原价|定價|市價|建議售價|定価|希望小売価格|市场价|정가|소비자가)[\s.:：*]*$",
 );
 static UNIT_NAME: Pattern = Pattern::new(r"per\ (unit|kg|litre)|\bppu\b|grundpreis|price\ per\b");
 static UNIT_BEFORE: Pattern = Pattern::new(
@@ -54,7 +58,7 @@ static INSTALMENT_NAME: Pattern = Pattern::new(
 );
 static INSTALMENT_BEFORE: Pattern = Pattern::new(
     r"(\b[0-9]{1,2}\ ?[x×](\ de|\ sans\ frais)?|(payments|instal+ments)\ of|(cuotas|parcelas|fois)(\ \w+){0,2}\ de|\brate\ da
-    |\braten\ (von|à)|\bmonatlich(\ ab)?|每期)[\s:]*$",
+    |\braten\ (von|à)|\bemi\ (from|starts\ at)|\bmonatlich(\ ab)?|每期)[\s:]*$",
 );
 static INSTALMENT_AFTER: Pattern = Pattern::new(
     r"^[\s*]*((/|(per|a|pro|im|par|al|por|в)\b)\s*(mo|mth|month|week|wk|monat|mois|mes|mês|mese|maand|mies|мес\w*)\b
@@ -64,11 +68,13 @@ static SHIPPING_NAME: Pattern =
     Pattern::new(r"shipping|delivery|versand|livraison|postage|spedizion|\benvio\b");
 static SHIPPING_BEFORE: Pattern = Pattern::new(
     r"(shipping|delivery|postage|versand|lieferung|livraison|frais\ de\ port|env[ií]o|spedizion|consegna|verzend|bezorg
-    |frete|dostaw|wysyłk|doprav|frakt|livrare|доставк|運費|免運|送料|배송)[^.!|]*$
-    |\b(orders?\ (over|above|of)|spend|over)\ ?$",
+    |frete|dostaw|wysyłk|doprav|frakt|livrare|доставк|szállítás|kargo|משלוח|شحن|運費|运费|免運|送料|배송)[^.!|]*$
+    |\b(orders?\ (over|above|of)|spend|over|above|acima\ de|superiore?s?\ a|powyżej)\ ?$",
 );
+/// Japanese and Korean shops print a free-shipping badge on the line of the price.
+static FREE_SHIPPING_BEFORE: Pattern = Pattern::new(r"(送料無料|送料込み?|무료\ ?배송)\W*$");
 static SHIPPING_AFTER: Pattern = Pattern::new(
-    r"^\s*\(?(for\ |de\ |di\ )?(shipping|delivery|postage|versand\w*|livraison|env[ií]o|spedizione)(\)|$|\ fee|\ charge)",
+    r"^\s*(以上|이상)|^\s*\(?(for\ |de\ |di\ )?(shipping|delivery|postage|versand\w*|livraison|env[ií]o|spedizione)(\)|$|\ fee|\ charge)",
 );
 static SAVING_NAME: Pattern = Pattern::new(
     r"\b(savings?|you\ ?save|save|coupon|voucher|cashback|points|loyalty|ecotax|(discount|reduction)\ (amount|value))\b",
@@ -85,6 +91,18 @@ static ADD_ON_NAME: Pattern =
     Pattern::new(r"warranty|insurance|garantie|protection\ plan|\badd\ ?ons?\b|gift\ ?wrap");
 static ADD_ON_BEFORE: Pattern =
     Pattern::new(r"(\+|\b(zzgl\.?|pfand|deposit|dont|éco-?part\w*))[\s:]*$");
+static MEMBER_NAME: Pattern =
+    Pattern::new(r"\b(members?|club|clubcard|vip|subscription|trade\ in)\b");
+static MEMBER_BEFORE: Pattern = Pattern::new(
+    r"(\b((members?|club(card)?|vip)(\ price)?|(mitglieder|club)preis|prix\ (adhérent|membre|club)|precio\ socios?|medlemspris
+    |по\ карте)|会員価格|會員價|会员价)[\s:：]*$",
+);
+static MEMBER_AFTER: Pattern = Pattern::new(
+    r"^\s*\(?(for\ members|with\ (code|coupon|clubcard|trade-in)|clubcard\ price|по\ карте)\b",
+);
+static CONVERSION_BEFORE: Pattern = Pattern::new(
+    r"(\b(approx(imately|\.)?|aprox(imadamente|\.)?|environ|circa|ungefähr)|≈)[\s:]*$",
+);
 
 pub fn find_exclusion(context: &Context) -> Option<Exclusion> {
     let Context { before, after, .. } = context;
@@ -100,10 +118,7 @@ pub fn find_exclusion(context: &Context) -> Option<Exclusion> {
         .any(|span| is_related_product(span))
     {
         Some(Exclusion::RelatedProduct)
-    } else if context
-        .inner_spans
-        .iter()
-        .any(|span| is_struck_through(span))
+    } else if is_struck_through(context)
         || context.has_own_name(&CROSSED_OUT_NAME)
         || CROSSED_OUT_BEFORE.is_match(before)
     {
@@ -119,7 +134,7 @@ pub fn find_exclusion(context: &Context) -> Option<Exclusion> {
     {
         Some(Exclusion::Instalment)
     } else if context.has_own_name(&SHIPPING_NAME)
-        || SHIPPING_BEFORE.is_match(before)
+        || (SHIPPING_BEFORE.is_match(before) && !FREE_SHIPPING_BEFORE.is_match(before))
         || SHIPPING_AFTER.is_match(after)
     {
         Some(Exclusion::Shipping)
@@ -130,6 +145,13 @@ pub fn find_exclusion(context: &Context) -> Option<Exclusion> {
         Some(Exclusion::Saving)
     } else if context.has_inner_name(&ADD_ON_NAME) || ADD_ON_BEFORE.is_match(before) {
         Some(Exclusion::AddOn)
+    } else if context.has_own_name(&MEMBER_NAME)
+        || MEMBER_BEFORE.is_match(before)
+        || MEMBER_AFTER.is_match(after)
+    {
+        Some(Exclusion::MemberPrice)
+    } else if CONVERSION_BEFORE.is_match(before) {
+        Some(Exclusion::Conversion)
     } else {
         None
     }
@@ -189,7 +211,9 @@ fn is_link_to_other_page(element: ElementRef) -> bool {
     element.value().name() == "a" && element.attr("href").is_some_and(is_other_page)
 }
 
-fn is_struck_through(span: &Span) -> bool {
-    ["del", "s", "strike"].contains(&span.get_tag())
-        || read_attribute(span.element, "style").contains("line-through")
+pub fn is_struck_through(context: &Context) -> bool {
+    context.inner_spans.iter().any(|span| {
+        ["del", "s", "strike"].contains(&span.get_tag())
+            || read_attribute(span.element, "style").contains("line-through")
+    })
 }

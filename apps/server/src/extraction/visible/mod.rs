@@ -13,8 +13,6 @@ use super::currency::CurrencyHints;
 use super::page_text::Span;
 use super::text::Pattern;
 pub use exclusions::Exclusion;
-pub use pairs::TAX_FACTORS;
-pub use ranking::{CONFIDENT_SCORE, MIN_SCORE};
 use scanner::PrintedAmount;
 pub use scanner::scan_amounts;
 
@@ -33,9 +31,10 @@ pub struct VisiblePrice {
     pub price: Price,
     pub exclusion: Option<Exclusion>,
     pub score: f32,
-    /// Whether the page prints this amount after the same price without tax, as trade shops do.
-    pub follows_net_price: bool,
-    is_net: bool,
+    is_regular: bool,
+    is_struck_through: bool,
+    /// Whether the amount is labelled as a price without tax.
+    pub is_net: bool,
 }
 
 /// The markup and text around one amount.
@@ -80,7 +79,8 @@ pub fn read_prices(page: &Page, hints: &CurrencyHints) -> Vec<VisiblePrice> {
                 price: amounts[index].price,
                 exclusion: exclusions::find_exclusion(&context),
                 score: ranking::score_amount(&context),
-                follows_net_price: false,
+                is_regular: pairs::is_regular_price(&context),
+                is_struck_through: exclusions::is_struck_through(&context),
                 is_net: pairs::is_net_price(&context),
             }
         })

@@ -1,14 +1,9 @@
 //! Scores how much an amount looks like the product's price.
 
 use super::Context;
-use super::pairs::is_net_price;
+use super::pairs::{is_net_price, is_regular_price};
 use crate::extraction::page_text::Span;
 use crate::extraction::text::{Pattern, read_attribute};
-
-/// The score that an amount needs to be the price of a page without a declared one.
-pub const MIN_SCORE: f32 = 1.0;
-/// The score that an amount needs to replace a declared price which the page does not show.
-pub const CONFIDENT_SCORE: f32 = 3.5;
 
 /// Each doubling of the distance to the heading, in units of this many bytes of text, costs one point.
 const DISTANCE_UNIT_BYTES: f32 = 150.0;
@@ -22,17 +17,19 @@ static CURRENT_NAME: Pattern = Pattern::new(
     r"\b(sales?|special|final|current|now|new|actual|our|offer|promo\w*|reduced|discounted|selling|main)\b
     |(sale|our|new|final)price|pricenew",
 );
-static REGULAR_NAME: Pattern = Pattern::new(r"\b(regular|standard|normal|base)\b");
 static PRICE_LABEL: Pattern = Pattern::new(
-    r"(\b(price|now|only|preis|nur|jetzt|prix|precio|prezzo|preço|por|prijs|pris|preț|pret|cena|cijena|hinta|ár|fiyat\w*|цена|ціна|стоимость|harga|giá)
-    |價|价|価格|판매가|السعر|מחיר)[^a-z]{0,12}$",
+    r"(\b(price|now|only|preis|nur|jetzt|prix|precio|ahora|prezzo|preço|por|prijs|pris|preț|pret|cena|cijena|hinta|hind
+    |kaina|ár|fiyat\w*|τιμή|цена|ціна|стоимость|harga|giá)|價|价|価格|판매가|할인가|ราคา|السعر|מחיר)
+    (\W{1,2}(from|ab|desde|od|от|від))?\P{L}{0,12}$",
 );
 static GROSS_AFTER: Pattern = Pattern::new(
-    r"^[\s(*]*(in[ck]l?\w*\.?\ ?(vat|tax|gst|mwst|btw|moms)|(vat|tax|iva)\ incl|ttc|brutto|s\ dph|税込)",
+    r"^[\s(（*]*(in[ck]l?\w*\.?\ ?(vat|tax|gst|mwst|btw|moms|mva)|(vat|tax|iva)\ incl|ttc|brutto|s\ dph|kdv\ dahil|с\ ндс|税込)",
 );
 static PURCHASE_BUTTON: Pattern = Pattern::new(
-    r"add\ to\ (cart|bag|basket|trolley)|buy\ (it\ )?now|in\ den\ (warenkorb|einkaufswagen)|ajouter\ au\ panier
-    |a[ñn]adir\ a|comprar|aggiungi\ al|winkelwagen|do\ koszyka|do\ košíku|adaug[aă]|sepete|в\ корзину|купить|購物車|购物车|カートに",
+    r"add\ to\ (shopping\ )?(cart|bag|basket|trolley)|buy\ (it\ )?now|in\ den\ (warenkorb|einkaufswagen)|ajouter\ au\ panier
+    |a[ñn]adir\ a|agregar\ al|adicionar\ ao|comprar|aggiungi\ al|acquista|winkelwagen|winkelmand|do\ koszyka|do\ košík|košaric
+    |kosárba|varukorg|\bi\ (handle)?kurv|ostoskoriin|ostukorvi|krepšelį|adaug[aă]|sepete|καλάθι|в\ корзину|купит[ьи]|количка
+    |keranjang|giỏ\ hàng|購物車|购物车|[即上]購買|立即购买|カートに|かごに|장바구니|구매하기|ตะกร้า|السلة|לסל",
 );
 static HIDDEN_STYLE: Pattern = Pattern::new(r"display:\s*none");
 
@@ -46,12 +43,12 @@ pub fn score_amount(context: &Context) -> f32 {
     let signals = [
         (context.has_inner_name(&PRICE_NAME), 3.0),
         (is_current, 1.0),
-        (context.has_own_name(&REGULAR_NAME), -0.5),
+        (is_regular_price(context), -0.5),
         (
             PRICE_LABEL.is_match(before) || GROSS_AFTER.is_match(after),
             2.0,
         ),
-        (before.len() + after.len() <= 12, 1.5),
+        (before.chars().chain(after.chars()).count() <= 12, 1.5),
         (PURCHASE_BUTTON.is_match(context.following_text), 1.0),
         (!context.has_symbol, -1.0),
         (is_net_price(context), -1.5),

@@ -63,7 +63,8 @@ pub fn scan_amounts(
                 .get_most_likely()
                 .filter(|_| is_price_element(range.clone()))
         });
-        if let Some(price) = currency.and_then(|currency| Price::parse(&digits, currency)) {
+        if let Some(price) = currency.and_then(|currency| Price::parse_displayed(&digits, currency))
+        {
             amounts.push(PrintedAmount {
                 price,
                 range,
@@ -80,20 +81,26 @@ fn match_prefix(before: &str, hints: &CurrencyHints) -> Option<(Currency, usize)
     let trimmed = before.trim_end_matches(' ');
     let (currency, length) = hints.match_end(trimmed)?;
     let rest = &trimmed[..trimmed.len() - length];
-    let qualifier = rest
-        .trim_end_matches(' ')
-        .rsplit([' ', '\n'])
+    let qualified_text = rest.trim_end_matches(' ');
+    let qualifier = qualified_text
+        .rsplit([' ', '\n', '('])
         .next()
         .unwrap_or_default();
-    let qualified = trimmed
-        .ends_with('$')
-        .then(|| {
-            Currency::from_code(qualifier)
-                .or_else(|| hints.resolve_symbol(&format!("{qualifier}$")))
-        })
-        .flatten()
-        .filter(|_| !qualifier.is_empty());
-    Some((qualified.unwrap_or(currency), before.len() - rest.len()))
+    // The article in "a $5 coupon" is not the `A` of the Australian dollar.
+    let is_qualifier = trimmed.ends_with('$')
+        && !qualifier.is_empty()
+        && qualifier.bytes().all(|byte| byte.is_ascii_uppercase());
+    let qualified_currency = [qualifier, &format!("{qualifier}$")]
+        .into_iter()
+        .filter(|symbol| is_qualifier && symbol.len() > 1)
+        .find_map(|symbol| hints.resolve_symbol(symbol));
+    Some(match qualified_currency {
+        Some(currency) => (
+            currency,
+            before.len() - qualified_text.len() + qualifier.len(),
+        ),
+        None => (currency, before.len() - rest.len()),
+    })
 }
 
 /// The symbol at the start of `after`, and its length with the space before it.
