@@ -1,4 +1,4 @@
-use super::{assert_price, build_json_ld, build_page, extract, extract_at, format_price};
+use super::{assert_price, build_json_ld, build_page, extract_at, format_price};
 
 fn build_product(offers: &str) -> String {
     build_json_ld(&format!(

@@ -65,7 +65,7 @@ static INSTALMENT_AFTER: Pattern = Pattern::new(
     |mtl|monthly|monatlich|[x×]\ ?[0-9]{1,2}\ ?(months|rat|期))",
 );
 static SHIPPING_NAME: Pattern =
-    Pattern::new(r"shipping|delivery|versand|livraison|postage|spedizion|\benvio\b");
+    Pattern::new(r"shipping|delivery|courier|versand|livraison|postage|spedizion|\benvio\b");
 static SHIPPING_BEFORE: Pattern = Pattern::new(
     r"(shipping|delivery|postage|versand|lieferung|livraison|frais\ de\ port|env[ií]o|spedizion|consegna|verzend|bezorg
     |frete|dostaw|wysyłk|doprav|frakt|livrare|доставк|szállítás|kargo|משלוח|شحن|運費|运费|免運|送料|배송)[^.!|]*$
