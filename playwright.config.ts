@@ -4,6 +4,15 @@ import { getLaunchOptions } from "./tests/support/playwright/chromium";
 
 const WEB_EXPORT_TIMEOUT_MS = 15 * 60_000;
 
+const SCREENSHOT_PROJECT = {
+  dependencies: ["web-export"],
+  use: {
+    viewport: { width: SCREENSHOT_WIDTH, height: 844 },
+    deviceScaleFactor: 2,
+    locale: "en-GB",
+  },
+};
+
 export default defineConfig({
   testMatch: "*.spec.ts",
   workers: 1,
@@ -28,15 +37,7 @@ export default defineConfig({
     },
     { name: "guest", testDir: "tests/e2e/guest" },
     { name: "app", testDir: "tests/e2e/app", dependencies: ["web-export"] },
-    {
-      name: "screenshots",
-      testDir: "tests/screenshots",
-      dependencies: ["web-export"],
-      use: {
-        viewport: { width: SCREENSHOT_WIDTH, height: 844 },
-        deviceScaleFactor: 2,
-        locale: "en-GB",
-      },
-    },
+    { name: "screenshots", testDir: "tests/screenshots", ...SCREENSHOT_PROJECT },
+    { name: "readme", testDir: "tests/readme", ...SCREENSHOT_PROJECT },
   ],
 });

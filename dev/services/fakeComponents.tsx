@@ -45,7 +45,10 @@ export function FakeAppleButton(props: AppleButtonProps): ReactElement {
         backgroundColor: isDark ? "white" : "black",
       }}
     >
-      <Text style={{ fontSize: 17, fontWeight: "600", color: isDark ? "black" : "white" }}>
+      <Text
+        allowFontScaling={false}
+        style={{ fontSize: 17, fontWeight: "600", color: isDark ? "black" : "white" }}
+      >
         Continue with Apple
       </Text>
     </Pressable>

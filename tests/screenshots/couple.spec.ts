@@ -31,7 +31,7 @@ for (const [name, scenario, path, text] of [
   });
 }
 
-test("couple: linking", async ({ page, openApp, capture, pressButton }) => {
+test("couple: linking", async ({ page, openApp, pressButton, capture }) => {
   await openApp({ scenario: "couple-invited", path: "/couple" });
   await expect(page.getByText("Better with two")).toBeVisible();
   await capture("couple-invite");
@@ -49,7 +49,7 @@ test("couple: linking", async ({ page, openApp, capture, pressButton }) => {
   await capture("couple-join");
 });
 
-test("couple: dev panel", async ({ page, appUrl, capture, pressButton }) => {
+test("couple: dev panel", async ({ page, pressButton, capture }) => {
   // Launch options hide the panel, so this test opens the preview as a developer does.
   await page.goto(`${appUrl}/couple?scenario=couple-unpaid`);
   await pressButton("Dev panel");
@@ -60,7 +60,7 @@ test("couple: dev panel", async ({ page, appUrl, capture, pressButton }) => {
   await capture("couple-paywall-failed");
 });
 
-test("couple: paywall", async ({ page, openApp, capture, pressButton }) => {
+test("couple: paywall", async ({ page, openApp, pressButton, capture }) => {
   await openApp({ scenario: "couple-unpaid", path: "/couple" });
   await expect(page.getByText("Lifetime")).toBeVisible();
   await capture("couple-paywall");
@@ -71,7 +71,7 @@ test("couple: paywall", async ({ page, openApp, capture, pressButton }) => {
   await capture("couple-paywall-unconfirmed");
 });
 
-test("couple: chat", async ({ page, openApp, capture, pressButton, selectTab }) => {
+test("couple: chat", async ({ page, openApp, pressButton, selectTab, capture }) => {
   await openApp({ scenario: "couple", path: "/more" });
   await expect(page.getByText("2 new messages")).toBeVisible();
   await capture("couple-unread");
@@ -87,7 +87,7 @@ test("couple: chat", async ({ page, openApp, capture, pressButton, selectTab }) 
   await capture("couple-chat-too-long");
 });
 
-test("couple: guest view", async ({ page, openApp, capture, pressButton }) => {
+test("couple: guest view", async ({ page, openApp, pressButton, capture }) => {
   await openApp({ scenario: "couple", path: LIST_PATH });
   await expect(page.getByText("Jo's wishlist")).toBeVisible();
   await capture("couple-list");

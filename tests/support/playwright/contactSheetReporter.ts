@@ -1,8 +1,13 @@
-import fs from "node:fs";
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import type { Reporter, TestCase, TestResult } from "@playwright/test/reporter";
-import { CAPTURE_ANNOTATION, getScreenshotPath, SCREENSHOT_WIDTH, THEMES } from "./captures";
+import {
+  CAPTURE_ANNOTATION,
+  getScreenshotPath,
+  readDataUri,
+  SCREENSHOT_WIDTH,
+  THEMES,
+} from "./captures";
 import { getLaunchOptions } from "./chromium";
 
 const CAPTURES_PER_SHEET = 5;
@@ -40,8 +45,8 @@ export default class ContactSheetReporter implements Reporter {
 function renderSheet(captureNames: string[]): string {
   const columns = captureNames.map((name) => {
     const images = THEMES.map((theme) => {
-      const content = fs.readFileSync(getScreenshotPath(name, theme), "base64");
-      return `<img width="${SCREENSHOT_WIDTH}" src="data:image/png;base64,${content}">`;
+      const uri = readDataUri(getScreenshotPath(name, theme));
+      return `<img width="${SCREENSHOT_WIDTH}" src="${uri}">`;
     });
     return `<div style="display: grid; gap: 8px; align-content: start">${name}${images.join("")}</div>`;
   });

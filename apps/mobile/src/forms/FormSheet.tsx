@@ -4,6 +4,7 @@ import {
   Sheet,
   spacing,
   useCurrentSheet,
+  useIsLargeText,
   useShowToast,
 } from "@keepdear/design-system";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
@@ -53,6 +54,8 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { close, closeAndRun } = useCurrentSheet();
+  // At large font scales, two fixed buttons and the keyboard would leave no room for the fields.
+  const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const [, setDefaultCurrency] = useDefaultCurrency();
   const [addedCount, setAddedCount] = useState(0);
@@ -90,18 +93,16 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const submitAndContinue = (): void => submitForm(() => setAddedCount(addedCount + 1));
   const canAddAnother = addAnother !== undefined && !isEditing;
 
+  const addAnotherButton = (
+    <Button label={t("forms.saveAndAddAnother")} variant="outline" onPress={submitAndContinue} />
+  );
+
   const footer = (
     <>
       {errors.root?.message && <Banner kind="error" message={errors.root.message} />}
       <View style={styles.buttons}>
-        {canAddAnother && (
-          <View style={styles.secondaryButton}>
-            <Button
-              label={t("forms.saveAndAddAnother")}
-              variant="outline"
-              onPress={submitAndContinue}
-            />
-          </View>
+        {canAddAnother && !isLargeText && (
+          <View style={styles.secondaryButton}>{addAnotherButton}</View>
         )}
         <View style={styles.primaryButton}>
           <Button
@@ -119,6 +120,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
       <SubmitContext value={canAddAnother ? submitAndContinue : submitAndClose}>
         {children}
       </SubmitContext>
+      {canAddAnother && isLargeText && addAnotherButton}
       {onDelete && (
         <Button
           label={deleteLabel ?? t("common.delete")}

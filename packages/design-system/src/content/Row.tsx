@@ -46,13 +46,14 @@ export function Row(props: RowProps): ReactElement {
   // At large font scales a wide control wraps under the text, so the divider spans the row.
   const dividerStyle = hasDivider && !isLargeText && styles.divider;
   const mainStyle = [styles.main, isLargeText && styles.wideMain];
+  const alignmentStyle = isLargeText && Boolean(subtitle) && styles.topAligned;
   const maxLineCount = props.maxLineCount ?? (isLargeText ? 4 : 2);
   const trailingValue =
     typeof trailing === "string" ? <Text variant="bodyStrong">{trailing}</Text> : trailing;
 
   const content = (
     <>
-      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      {leading ? <View style={[styles.leading, alignmentStyle]}>{leading}</View> : null}
       <View style={[styles.body, dividerStyle]}>
         <View style={styles.text}>
           <Text variant="bodyMedium" tone={props.titleTone} numberOfLines={maxLineCount}>
@@ -75,7 +76,9 @@ export function Row(props: RowProps): ReactElement {
 
   return (
     <View style={[styles.row, isLargeText && [styles.wrappingRow, hasDivider && styles.divider]]}>
-      {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
+      {leadingControl ? (
+        <View style={[styles.leadingControl, alignmentStyle]}>{leadingControl}</View>
+      ) : null}
       {onPress ? (
         <Touchable
           role={props.role ?? "button"}
@@ -112,6 +115,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   wideMain: { minWidth: "65%" },
   leading: { justifyContent: "center", paddingVertical: spacing.sm },
+  // Beside many lines of large text, a centred mark drifts away from its title.
+  topAligned: { justifyContent: "flex-start", paddingTop: 10 },
   body: {
     flex: 1,
     flexDirection: "row",

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../primitives/Text";
 import { Touchable } from "../primitives/Touchable";
 import { sizes, spacing } from "../theme/metrics";
+import { useIsLargeText } from "../theme/typography";
 
 export interface TextAction {
   label: string;
@@ -12,8 +13,13 @@ export interface TextAction {
 }
 
 export function TextActionButton({ label, onPress, accessibilityLabel }: TextAction): ReactElement {
+  const maxWidth = useIsLargeText() ? "100%" : "60%";
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.action}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.action, { maxWidth }]}
+    >
       <Text variant="labelStrong" tone="accent" align="right">
         {label}
       </Text>
@@ -28,8 +34,9 @@ interface SectionLabelProps {
 
 /** Includes the space that separates a section from the content above it. */
 export function SectionLabel({ label, action }: SectionLabelProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isLargeText && styles.wrappingContainer]}>
       <Text role="heading" variant="overline" tone="secondary" style={styles.label}>
         {label}
       </Text>
@@ -42,15 +49,16 @@ const styles = StyleSheet.create({
   container: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     marginTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
-  label: { flex: 1, paddingVertical: spacing.md },
+  // Moves the action under a label that leaves it no room.
+  wrappingContainer: { flexWrap: "wrap", marginBottom: 0 },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: "60%",
     minHeight: sizes.touchTarget,
     justifyContent: "center",
   },

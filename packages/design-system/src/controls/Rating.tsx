@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../primitives/Icon";
 import { Touchable } from "../primitives/Touchable";
 import { radii, sizes } from "../theme/metrics";
+import { useIsLargeText } from "../theme/typography";
 
 const scales = {
   hearts: { icon: Heart, levels: [1, 2, 3], displaySize: 13 },
@@ -21,13 +22,14 @@ interface RatingProps {
 /** `label` must state the value, as in "Closeness 4 of 5". */
 export function Rating({ kind, value, label }: RatingProps): ReactElement {
   const { icon, levels, displaySize } = scales[kind];
+  const size = useIsLargeText() ? 1.5 * displaySize : displaySize;
   return (
     <View accessible role="img" aria-label={label} style={styles.display}>
       {levels.map((level) => (
         <Icon
           key={level}
           icon={icon}
-          size={displaySize}
+          size={size}
           tone={level <= value ? "accent" : "secondary"}
           isFilled={level <= value}
         />

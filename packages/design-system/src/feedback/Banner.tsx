@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   inset: { paddingHorizontal: spacing.md, borderRadius: radii.md },
-  fullWidth: { paddingHorizontal: sizes.gutter },
+  fullWidth: { marginBottom: spacing.sm, paddingHorizontal: sizes.gutter },
   message: { flex: 1, paddingVertical: spacing.md },
   // Wraps the action under the message.
   wideMessage: { minWidth: "80%" },

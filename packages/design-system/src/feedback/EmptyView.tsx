@@ -5,6 +5,7 @@ import { IconTile } from "../content/marks";
 import { Button, type ButtonProps } from "../controls/Button";
 import { Text } from "../primitives/Text";
 import { spacing } from "../theme/metrics";
+import { useIsLargeText } from "../theme/typography";
 
 /** One icon, or three in the order left, centre, right. */
 type FannedIcons = readonly [LucideIcon] | readonly [LucideIcon, LucideIcon, LucideIcon];
@@ -42,13 +43,23 @@ interface EmptyViewProps {
 
 const actionVariants = ["primary", "outline"] as const;
 
+/** With a `title` alone it is a quiet note, for a filter or a search that matches nothing. */
 export function EmptyView({ icons, title, message, actions = [] }: EmptyViewProps): ReactElement {
+  // At large font scales the illustration would push the actions off the screen.
+  const isLargeText = useIsLargeText();
+  if (!icons && message === undefined && actions.length === 0) {
+    return (
+      <Text tone="secondary" align="center" style={styles.note}>
+        {title}
+      </Text>
+    );
+  }
   return (
-    <View style={styles.container}>
-      {icons && <FannedTiles icons={icons} />}
+    <View style={[styles.container, isLargeText && styles.wideContainer]}>
+      {icons && !isLargeText && <FannedTiles icons={icons} />}
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center" style={styles.title}>
-          {title}
+          {isLargeText ? title.replaceAll("\n", " ") : title}
         </Text>
         {message !== undefined && (
           <Text tone="secondary" align="center">
@@ -73,6 +84,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
+  wideContainer: { paddingHorizontal: 0, paddingVertical: spacing.lg },
+  note: { paddingVertical: 2 * spacing.xxl },
   tiles: {
     flexDirection: "row",
     alignItems: "center",

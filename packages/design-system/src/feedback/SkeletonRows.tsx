@@ -7,8 +7,14 @@ import { createThemedStyles } from "../theme/theme";
 const titleWidths = ["62%", "44%", "70%", "52%", "58%", "38%"] as const;
 const PULSE_DURATION_MS = 800;
 
-/** `rowCount` is at most 6. */
-export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+interface SkeletonRowsProps {
+  /** At most 6. */
+  rowCount?: number;
+  /** Draws the rows as square tiles in two columns. */
+  isGrid?: boolean;
+}
+
+export function SkeletonRows({ rowCount = 6, isGrid = false }: SkeletonRowsProps): ReactElement {
   const styles = useStyles();
   const labels = useLabels();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -22,11 +28,16 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElem
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={labels.loading} style={{ opacity }}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={labels.loading}
+      style={[isGrid && styles.grid, { opacity }]}
+    >
       {titleWidths.slice(0, rowCount).map((width) => (
-        <View key={width} style={styles.row}>
-          <View style={styles.mark} />
-          <View style={styles.lines}>
+        <View key={width} style={isGrid ? styles.tile : styles.row}>
+          <View style={isGrid ? styles.photo : styles.mark} />
+          <View style={[styles.lines, !isGrid && styles.fill]}>
             <View style={[styles.line, { width }]} />
             <View style={[styles.line, styles.subtitle]} />
           </View>
@@ -44,7 +55,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.raisedSurface,
   },
-  lines: { flex: 1, gap: spacing.sm },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.md / 2 },
+  tile: { width: "50%", gap: spacing.md, padding: spacing.md / 2, paddingBottom: spacing.md },
+  photo: { aspectRatio: 1, borderRadius: radii.lg, backgroundColor: colors.raisedSurface },
+  fill: { flex: 1 },
+  lines: { gap: spacing.sm },
   line: { height: 14, borderRadius: radii.pill, backgroundColor: colors.raisedSurface },
   subtitle: { width: "30%", height: 10 },
 }));

@@ -73,7 +73,7 @@ export function Sheet({
           <View style={styles.handle} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="heading" numberOfLines={2}>
+              <Text role="heading" variant="heading" numberOfLines={3}>
                 {title}
               </Text>
               {subtitle ? (

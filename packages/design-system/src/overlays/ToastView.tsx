@@ -78,11 +78,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: sizes.gutter,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.raisedSurface,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: spacing.lg, pointerEvents: "none" },
+  // The minimum width wraps a wide action under the message.
+  message: { flex: 1, minWidth: "55%", paddingVertical: spacing.lg, pointerEvents: "none" },
 }));

@@ -66,7 +66,7 @@ export function ListPage<Item>({
   return (
     <PageFrame
       {...page}
-      renderContent={({ onScroll, paddingBottom }) => (
+      renderContent={({ paddingBottom, ...scrollHandlers }) => (
         <FlashList
           data={entries}
           renderItem={renderEntry}
@@ -75,14 +75,16 @@ export function ListPage<Item>({
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           ListFooterComponent={<View>{listFooter}</View>}
           ListEmptyComponent={
-            <View style={styles.empty}>{isLoading ? <SkeletonRows /> : empty}</View>
+            <View style={styles.empty}>
+              {isLoading ? <SkeletonRows isGrid={columnCount > 1} /> : empty}
+            </View>
           }
           // Anchoring would leave an item that is inserted first above the viewport.
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
-          onScroll={onScroll}
+          {...scrollHandlers}
           contentContainerStyle={{ ...styles.content, paddingBottom }}
         />
       )}

@@ -28,6 +28,7 @@ export interface PageProps {
 
 interface PageScroll {
   onScroll: NonNullable<ScrollViewProps["onScroll"]>;
+  onContentSizeChange: NonNullable<ScrollViewProps["onContentSizeChange"]>;
   /** The padding that keeps the last content clear of the safe area and the add button. */
   paddingBottom: number;
 }
@@ -50,6 +51,9 @@ export function PageFrame({
   const insets = useSafeAreaInsets();
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const [isHeadingScrolled, setIsHeadingScrolled] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
   const bottomInset = isTabRoot ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
 
@@ -77,12 +81,16 @@ export function PageFrame({
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >
-        <View style={styles.fill}>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => footer && setViewportHeight(nativeEvent.layout.height)}
+        >
           {renderContent({
             onScroll: ({ nativeEvent }) => {
               scrollOffset.setValue(nativeEvent.contentOffset.y);
               setIsHeadingScrolled(nativeEvent.contentOffset.y > HEADING_SCROLL_OFFSET);
             },
+            onContentSizeChange: (_width, height) => footer && setContentHeight(height),
             paddingBottom:
               contentInset + spacing.xl + (addButton ? sizes.floatingButton + spacing.sm : 0),
           })}
@@ -93,7 +101,15 @@ export function PageFrame({
           )}
         </View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+          <View
+            style={[
+              styles.footer,
+              isOverflowing && styles.footerEdge,
+              { paddingBottom: bottomInset + spacing.md },
+            ]}
+          >
+            {footer}
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </View>
@@ -114,5 +130,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   gradient: { position: "absolute", top: 0, left: 0, right: 0 },
   barEdge: { height: 1, backgroundColor: colors.divider },
   addButton: { position: "absolute", right: sizes.gutter },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: "transparent",
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.sm,
+  },
+  footerEdge: { borderTopColor: colors.divider },
 }));

@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../primitives/Text";
 import { spacing } from "../theme/metrics";
+import { useIsLargeText } from "../theme/typography";
 
 interface PageHeadingProps {
   title: string;
   subtitle?: ReactNode;
   /** Rendered after the subtitle, as a rating is. */
   subtitleAccessory?: ReactNode;
-  /** Rendered before the text, as a 72 pt avatar is. */
+  /** Rendered before the text, as a 72 pt avatar is; above it at large font scales. */
   leading?: ReactNode;
   /** Rendered above the title, as a large countdown is. */
   overline?: ReactNode;
@@ -17,10 +18,12 @@ interface PageHeadingProps {
 
 /** The first content of a pushed page. */
 export function PageHeading(props: PageHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
-      {props.leading}
+      {!isLargeText && props.leading}
       <View style={styles.text}>
+        {isLargeText && props.leading}
         {props.overline}
         <Text role="heading" variant="title">
           {props.title}

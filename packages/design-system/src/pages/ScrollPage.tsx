@@ -22,12 +22,12 @@ export function ScrollPage({
   return (
     <PageFrame
       {...page}
-      renderContent={({ onScroll, paddingBottom }) => (
+      renderContent={({ paddingBottom, ...scrollHandlers }) => (
         <KeyboardAwareScrollView
           bottomOffset={footerClearance + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          onScroll={onScroll}
+          {...scrollHandlers}
           scrollEventThrottle={16}
           contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom }]}
         >

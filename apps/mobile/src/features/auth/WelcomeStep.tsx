@@ -1,4 +1,12 @@
-import { Banner, Button, ScrollPage, Stack, spacing, Text } from "@keepdear/design-system";
+import {
+  Banner,
+  Button,
+  ScrollPage,
+  Stack,
+  spacing,
+  Text,
+  useIsLargeText,
+} from "@keepdear/design-system";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -18,6 +26,8 @@ export function WelcomeStep({ initialEmail, onCodeSent }: WelcomeStepProps): Rea
   const { t } = useTranslation();
   const { publicApi } = useSessionManager();
   const { endReason } = useSessionState();
+  // At large font scales the message would push the email field off the screen.
+  const isLargeText = useIsLargeText();
   const form = useSchemaForm(schema, { email: initialEmail });
 
   const requestCode = form.handleSubmit(async ({ email }) => {
@@ -50,9 +60,11 @@ export function WelcomeStep({ initialEmail, onCodeSent }: WelcomeStepProps): Rea
           <Text role="heading" variant="title" align="center" style={styles.title}>
             {t("auth.welcome.title")}
           </Text>
-          <Text tone="secondary" align="center" style={styles.message}>
-            {t("auth.welcome.message")}
-          </Text>
+          {!isLargeText && (
+            <Text tone="secondary" align="center" style={styles.message}>
+              {t("auth.welcome.message")}
+            </Text>
+          )}
         </Stack>
       </Stack>
       {endReason === "expired" && <Banner message={t("auth.welcome.expired")} />}

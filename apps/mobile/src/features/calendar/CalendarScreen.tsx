@@ -42,8 +42,13 @@ export function CalendarScreen(): ReactElement {
   const monthStart = browsedMonthStart ?? currentMonthStart;
   const month = useMonthSections(monthStart, selectedDate);
   const listSections = useListSections();
+  const hasDates = listSections.some(({ items }) => items.length > 0);
   const isMonthView = view === "month";
   const pressedDate = (isMonthView && selectedDate) || undefined;
+  const addAction = {
+    label: t("calendar.addDate"),
+    onPress: () => openDateEventSheet({ date: pressedDate }),
+  };
 
   function showMonth(start: CalendarDate | null): void {
     setBrowsedMonthStart(start);
@@ -74,10 +79,7 @@ export function CalendarScreen(): ReactElement {
       isTabRoot
       bar={isMonthView ? monthBar : <TitleBar title={t("calendar.title")} />}
       banner={<SyncBanner />}
-      addButton={{
-        label: t("calendar.addDate"),
-        onPress: () => openDateEventSheet({ date: pressedDate }),
-      }}
+      addButton={isMonthView || hasDates ? addAction : undefined}
       isLoading={useIsFirstLoad()}
       onRefresh={usePullToRefresh()}
       header={

@@ -1,4 +1,4 @@
-import { spacing } from "@keepdear/design-system";
+import { spacing, useIsLargeText } from "@keepdear/design-system";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CalendarDate } from "../../lib/calendarDate";
@@ -11,12 +11,13 @@ type CountdownLineProps = { date: CalendarDate; size: "medium" | "large"; mark: 
 /** A leading countdown and a mark, with confetti between them on the day itself. */
 export function CountdownLine({ date, size, mark }: CountdownLineProps): ReactElement {
   const isToday = date === useToday();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.line, isToday && styles.todayLine]}>
       <View style={styles.countdown}>
         <DateCountdown date={date} size={size} />
       </View>
-      <View style={styles.gap}>{isToday && <Confetti />}</View>
+      <View style={styles.gap}>{isToday && !isLargeText && <Confetti />}</View>
       {mark}
     </View>
   );

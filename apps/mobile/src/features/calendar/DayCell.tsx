@@ -19,7 +19,7 @@ import { getEventHue } from "./EventMark";
 import type { Occurrence } from "./occurrences";
 
 const CIRCLE_SIZE = 40;
-const FACE_SIZE = 34;
+const FACE_SIZE = 32;
 const MAX_DOT_COUNT = 3;
 /** Two digits at this scale still fit in the circle. */
 const MAX_FONT_SCALE = 1.4;
@@ -52,7 +52,7 @@ export function DayCell({ date, occurrences, isSelected, onPress }: DayCellProps
 
   // The dots of a numbered day sit inside its circle, so that they never read as the next week's.
   const getDotColor = ({ event }: Occurrence): string =>
-    isSelected && !picturedPerson ? colors.onAccent : hues[getEventHue(event)].foreground;
+    isSelected ? colors.onAccent : hues[getEventHue(event)].foreground;
 
   return (
     <Touchable
@@ -74,9 +74,18 @@ export function DayCell({ date, occurrences, isSelected, onPress }: DayCellProps
           </Text>
         )}
       </View>
-      <View style={[styles.marks, !picturedPerson && styles.insetMarks]}>
+      <View
+        style={[
+          styles.marks,
+          picturedPerson ? [styles.badge, isSelected && styles.selected] : styles.insetMarks,
+        ]}
+      >
         {picturedPerson && (
-          <Text variant="micro" maxFontSizeMultiplier={1}>
+          <Text
+            variant="micro"
+            tone={isSelected ? "onAccent" : "default"}
+            maxFontSizeMultiplier={1}
+          >
             {day}
           </Text>
         )}
@@ -104,6 +113,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   strongNumber: { fontFamily: fonts.semibold },
   marks: { height: 12, flexDirection: "row", alignItems: "center", gap: 3 },
+  // Overlaps the face, and takes the same 12 pt of the layout as the dots of other days.
+  badge: {
+    top: -9,
+    height: 16,
+    marginBottom: -4,
+    paddingHorizontal: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raisedSurface,
+  },
   insetMarks: { top: -13, gap: 2 },
   dot: { width: 5, height: 5, borderRadius: radii.pill },
 }));

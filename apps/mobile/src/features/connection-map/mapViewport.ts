@@ -6,6 +6,8 @@ export type Viewport = { x: number; y: number; scale: number };
 export type ViewportLimits = { mapSize: Size; frameSize: Size; minScale: number };
 
 const MAX_SCALE = 2.5;
+/** Above this, the closest people start outside the frame of a narrow phone. */
+const MAX_INITIAL_SCALE = 1.1;
 /** Below this, names are too small to read and nodes too small to press. */
 const MIN_LEGIBLE_SCALE = 0.8;
 const FRAME_PADDING = 4;
@@ -23,7 +25,7 @@ export function getFitScale(mapSize: Size, frameSize: Size): number {
 
 /** Shows the whole map if it stays legible. The system's `fontScale` enlarges all of the map. */
 export function getInitialScale(fitScale: number, fontScale: number): number {
-  return Math.min(MAX_SCALE, Math.max(fitScale, MIN_LEGIBLE_SCALE * fontScale));
+  return Math.min(MAX_INITIAL_SCALE, Math.max(fitScale, MIN_LEGIBLE_SCALE * fontScale));
 }
 
 function clampOffset(offset: number, mapLength: number, frameLength: number): number {

@@ -45,6 +45,8 @@ type IdeaSheetProps = {
   idea?: Row<"gift-ideas">;
   /** The person of a new idea. */
   personId?: string | null;
+  /** Runs after each new idea is saved. */
+  onAdded?(): void;
 };
 
 export function useIdeaSheet(): (props?: IdeaSheetProps) => void {
@@ -52,7 +54,11 @@ export function useIdeaSheet(): (props?: IdeaSheetProps) => void {
   return (props) => openSheet(() => <IdeaSheet {...props} />);
 }
 
-function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): ReactElement {
+function IdeaSheet({
+  idea,
+  personId: presetPersonId = null,
+  onAdded,
+}: IdeaSheetProps): ReactElement {
   const { t } = useTranslation();
   const writer = useWriter();
   const writeWithUndo = useUndoableWrite();
@@ -83,6 +89,7 @@ function IdeaSheet({ idea, personId: presetPersonId = null }: IdeaSheetProps): R
     if (idea) writer.updateRow("gift-ideas", idea.id, patch);
     const { id } = idea ?? writer.createRow("gift-ideas", { ...patch, title: values.title });
     linkImport.completeRow("gift-ideas", id, values);
+    if (!idea) onAdded?.();
     await savePhoto({ field: "giftIdeaId", id }, photo);
   }
 

@@ -1,6 +1,5 @@
 import type { Row as StoredRow } from "@keepdear/api";
-import { CheckCircle, IconTile, Row } from "@keepdear/design-system";
-import Gift from "lucide-react-native/icons/gift";
+import { CheckCircle, Row } from "@keepdear/design-system";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DueDetails } from "../../components/DueDetails";
@@ -12,6 +11,8 @@ import { PersonAvatar } from "../people/PersonAvatar";
 import { useSharedMark } from "../sharing";
 import { setPromiseGiven } from "./giftWrites";
 import { usePromiseSheet } from "./PromiseSheet";
+
+const AVATAR_SIZE = 36;
 
 type PromiseRowProps = {
   promise: StoredRow<"promises">;
@@ -60,8 +61,8 @@ export const PromiseRow = memo(function PromiseRow({
           after={[formatPrice(promise), bought && !done && t("gifts.promises.bought"), sharedMark]}
         />
       }
-      leading={person ? <PersonAvatar person={person} /> : <IconTile icon={Gift} />}
-      trailingControl={
+      leading={person && <PersonAvatar person={person} size={AVATAR_SIZE} />}
+      leadingControl={
         <CheckCircle
           label={t("gifts.promises.markGiven", { title })}
           isChecked={done}

@@ -123,3 +123,32 @@ test("an idea for a private person cannot be shared", async () => {
   expect(await screen.findByText("Only you, because Mum is private.")).toBeOnTheScreen();
   expect(screen.queryByText("You and Jo")).not.toBeOnTheScreen();
 });
+
+test("an idea's person can be added without leaving the form", async () => {
+  const { server } = await renderApp({ path: "/ideas" });
+  await pressControl("Add an idea");
+  await fillField("Idea", "Sweet pea seeds");
+
+  await pressControl("For");
+  await fillField("Name", "Gran");
+  await pressControl("Add");
+  await screen.findByRole("button", { name: "For, Gran" });
+  await pressControl("Save");
+  await advanceTimers(100);
+
+  const [gran] = server.listRows("people");
+  expect(gran.name).toBe("Gran");
+  expect(server.listRows("gift-ideas")).toMatchObject([{ personId: gran.id }]);
+});
+
+test("an idea added from Home offers the way to it", async () => {
+  await renderApp({ seed: seedSampleAccount });
+  await pressControl("Add");
+  await pressControl("Gift idea");
+  await fillField("Idea", "Sweet pea seeds");
+  await pressControl("Save");
+
+  await pressControl("See all");
+
+  expect(await screen.findByText("Sweet pea seeds")).toBeOnTheScreen();
+});

@@ -10,6 +10,8 @@ import {
   useSheet,
 } from "@keepdear/design-system";
 import { useLocalSearchParams } from "expo-router";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -100,6 +102,7 @@ function GoalPage({ goal }: { goal: Row<"goals"> }): ReactElement {
       }
       empty={
         <EmptyView
+          icons={[isStagesTab ? ListChecks : Lightbulb]}
           title={t(`goals.${tab}.emptyTitle`)}
           message={t(`goals.${tab}.emptyMessage`)}
           actions={isStagesTab ? [addTask, addStage] : [addIdea]}

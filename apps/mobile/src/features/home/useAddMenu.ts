@@ -1,4 +1,5 @@
-import { useActionMenu } from "@keepdear/design-system";
+import { useActionMenu, useShowToast } from "@keepdear/design-system";
+import { router } from "expo-router";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import HandHeart from "lucide-react-native/icons/hand-heart";
@@ -13,8 +14,23 @@ import { useTaskSheet } from "../tasks";
 export function useAddMenu(): () => void {
   const { t } = useTranslation();
   const openMenu = useActionMenu();
+  const openIdeaSheet = useIdeaSheet();
+  const showToast = useShowToast();
+
+  // Home lists no ideas, so a toast leads to the saved one.
+  function showIdeaToast(): void {
+    showToast({
+      message: t("gifts.ideas.saved"),
+      action: { label: t("common.seeAll"), onPress: () => router.push("/ideas") },
+    });
+  }
+
   const actions = [
-    { label: t("home.add.idea"), icon: Lightbulb, onPress: useIdeaSheet() },
+    {
+      label: t("home.add.idea"),
+      icon: Lightbulb,
+      onPress: () => openIdeaSheet({ onAdded: showIdeaToast }),
+    },
     { label: t("home.add.date"), icon: CalendarHeart, onPress: useDateEventSheet() },
     { label: t("home.add.person"), icon: UserPlus, onPress: usePersonSheet() },
     { label: t("home.add.promise"), icon: HandHeart, onPress: usePromiseSheet() },

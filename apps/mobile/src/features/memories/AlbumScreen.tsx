@@ -13,6 +13,7 @@ import {
 import { router, useLocalSearchParams } from "expo-router";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
@@ -82,6 +83,7 @@ function AlbumPage({ album }: AlbumProps): ReactElement {
       )}
       empty={
         <EmptyView
+          icons={[ImagePlus]}
           title={t("memories.noPhotosTitle")}
           message={t("memories.noPhotosMessage")}
           actions={pickerActions}

@@ -1,7 +1,14 @@
+import { PickerField, SelectField, useSheet } from "@keepdear/design-system";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
-import { type FieldBinding, FormSelectField } from "../../forms";
+import { useTranslation } from "react-i18next";
+import { type FieldBinding, useField } from "../../forms";
+import { NewPersonSheet } from "./NewPersonSheet";
 import { usePeople } from "./usePeople";
+
+/** The option that opens `NewPersonSheet`. No person has this ID. */
+const NEW_PERSON = "new";
 
 type PersonFieldProps<Values extends FieldValues> = FieldBinding<Values, string | null> & {
   label: string;
@@ -10,16 +17,47 @@ type PersonFieldProps<Values extends FieldValues> = FieldBinding<Values, string 
   onSelect?(personId: string | null): void;
 };
 
-/** Renders nothing while the user has no people. */
+/** Selects a person, or adds one without leaving the form. */
 export function PersonField<Values extends FieldValues>({
+  label,
   noPersonLabel,
-  ...field
-}: PersonFieldProps<Values>): ReactElement | null {
+  onSelect,
+  ...binding
+}: PersonFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
   const people = usePeople();
-  if (people.length === 0) return null;
-  const options = [
-    { value: null, label: noPersonLabel },
-    ...people.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  return <FormSelectField<Values, string | null> {...field} options={options} />;
+  const openSheet = useSheet();
+  const { value, error, onChange } = useField<Values, string | null>(binding);
+
+  function selectPerson(personId: string | null): void {
+    onChange(personId);
+    onSelect?.(personId);
+  }
+
+  const addPerson = (): void => openSheet(() => <NewPersonSheet onAdded={selectPerson} />);
+
+  if (people.length === 0) {
+    return (
+      <PickerField
+        label={label}
+        value={null}
+        placeholder={t("people.add")}
+        icon={UserPlus}
+        onPress={addPerson}
+      />
+    );
+  }
+  return (
+    <SelectField
+      label={label}
+      error={error}
+      options={[
+        { value: null, label: noPersonLabel },
+        { value: NEW_PERSON, label: t("people.someoneNew") },
+        ...people.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={value}
+      onChange={(personId) => (personId === NEW_PERSON ? addPerson() : selectPerson(personId))}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import type { Row } from "@keepdear/api";
 import { EmptyView, ListPage, SegmentedTabs, Stack } from "@keepdear/design-system";
 import { useLocalSearchParams } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import { usePullToRefresh, useRow } from "../../sync/hooks";
 import { PreferenceGroups, usePreferenceShareSheet } from "../preferences";
 import { useIsOwnRow } from "../sharing";
 import { PersonHeading } from "./PersonHeading";
+import { usePersonSheet } from "./PersonSheet";
 import { usePersonMenu } from "./usePersonMenu";
 import { usePersonTabs } from "./usePersonTabs";
 
@@ -27,6 +29,7 @@ function PersonPage({ person }: { person: Row<"people"> }): ReactElement {
   const { t } = useTranslation();
   const isOwnPerson = useIsOwnRow(person);
   const openMenu = usePersonMenu(person, goBack);
+  const openPersonSheet = usePersonSheet();
   const openShareSheet = usePreferenceShareSheet();
   const listTabs = usePersonTabs(person.id);
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>("preferences");
@@ -44,6 +47,11 @@ function PersonPage({ person }: { person: Row<"people"> }): ReactElement {
               icon: Share,
               label: t("preferences.share.action"),
               onPress: () => openShareSheet(person),
+            },
+            {
+              icon: Pencil,
+              label: t("people.form.editTitle"),
+              onPress: () => openPersonSheet({ person }),
             },
             { icon: Ellipsis, label: t("common.more"), onPress: openMenu },
           ]}

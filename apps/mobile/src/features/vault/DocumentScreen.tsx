@@ -10,6 +10,7 @@ import {
   spacing,
   Text,
   useActionMenu,
+  useIsLargeText,
   useSheet,
 } from "@keepdear/design-system";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
@@ -41,6 +42,7 @@ export function DocumentScreen(): ReactElement {
 
 function DocumentPage({ document }: { document: VaultDocument }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { repository } = useVault();
   const openSheet = useSheet();
   const openMenu = useActionMenu();
@@ -88,7 +90,7 @@ function DocumentPage({ document }: { document: VaultDocument }): ReactElement {
       {files.length === 0 && <Text tone="secondary">{t("vault.noFiles")}</Text>}
       <View style={styles.grid}>
         {files.map((file) => (
-          <View key={file.id} style={styles.cell}>
+          <View key={file.id} style={[styles.cell, isLargeText && styles.wideCell]}>
             <FileCard documentId={id} file={file} />
           </View>
         ))}
@@ -128,4 +130,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   cell: { width: "50%", paddingHorizontal: spacing.md / 2 },
+  wideCell: { width: "100%" },
 });

@@ -8,6 +8,7 @@ export const gifts = {
     add: "Add an idea",
     new: "New gift idea",
     edit: "Edit gift idea",
+    saved: "Saved to gift ideas",
     titleField: "Idea",
     link: "Link",
     note: "Note",

@@ -2,6 +2,7 @@ export const people = {
   title: "People",
   views: { label: "View", list: "List", map: "Map" },
   add: "Add a person",
+  someoneNew: "Someone new…",
   importContacts: "Import from contacts",
   search: "Search people",
   noMatch: "No one matches “{{query}}”",
