@@ -37,7 +37,7 @@ export function unlinkCouple(state: ServerState, userId: string): void {
   const couple = state.findCouple(userId);
   if (couple) {
     state.couples.delete(couple);
-    state.formerCouples.push(couple);
+    state.formerCouples.push({ ...couple, unlinkedAt: state.getTimestamp() });
     restrictVisibility(state);
   }
   state.sendToUsers(couple?.userIds ?? [userId], { type: "sync:changed" });

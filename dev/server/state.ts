@@ -79,7 +79,7 @@ export class ServerState {
   readonly snapshots = new Map<string, Snapshot>();
   readonly invites = new Map<string, Invite>();
   readonly couples = new Set<Couple>();
-  readonly formerCouples: Couple[] = [];
+  readonly formerCouples: (Couple & { unlinkedAt: string })[] = [];
   readonly purchases = new Map<string, Purchase>();
   readonly photoContents = new Map<string, Uint8Array>();
   readonly reservations: Reservation[] = [];

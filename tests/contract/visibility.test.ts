@@ -202,6 +202,17 @@ describeContract("visibility", (server) => {
     });
   });
 
+  test("after linking again, only a write made since unlinking shares a row", async () => {
+    const couple = await createCouple(server);
+    await couple.partner.http.delete("/v1/couple");
+    await linkAccounts(couple.owner, await signIn(server));
+
+    const queuedGoal = await createRow(couple.owner, "goals", { ...SHARED, updatedAt: EARLIER });
+    const newGoal = await couple.owner.putRow("goals", { ...SHARED, title: "Porto" });
+
+    expect([queuedGoal.visibility, newGoal.visibility]).toEqual(["private", "shared"]);
+  });
+
   test("a later partner sees nothing from an earlier couple", async () => {
     const couple = await createCouple(server);
     await createRow(couple.owner, "goals", SHARED);

@@ -26,6 +26,11 @@ export function putRow(state: ServerState, address: RowAddress, input: unknown):
   parseInput(idSchema, id);
   const body = parseInput(bodySchema, input);
   const updatedAt = clampTimestamp(state, body.updatedAt);
+  // An offline device can still hold a write that was meant for a former partner.
+  const hasUnlinkedSince = state.formerCouples.some(
+    ({ userIds, unlinkedAt }) => userIds.includes(userId) && unlinkedAt > updatedAt,
+  );
+  if (hasUnlinkedSince && body.visibility === "shared") delete body.visibility;
   const fields = parseFields(state, address, body);
   const existing = findWritableRow(state, address);
   const tombstone = state.tombstones.get(id);

@@ -3,6 +3,7 @@
 use uuid::Uuid;
 
 use super::transaction::SyncTransaction;
+use crate::values::Timestamp;
 
 /// Shares or unshares the author's row `id` and the rows that follow it.
 ///
@@ -38,7 +39,7 @@ pub async fn change_visibility(
     Ok(())
 }
 
-/// Makes every row of both partners private.
+/// Makes every row of both partners private, and records the time of unlinking.
 pub async fn unshare_all_rows(transaction: &mut SyncTransaction) -> sqlx::Result<()> {
     let member_ids = transaction.access.get_member_ids();
     let row_ids = sqlx::query_scalar!(
@@ -48,8 +49,28 @@ pub async fn unshare_all_rows(transaction: &mut SyncTransaction) -> sqlx::Result
     .fetch_all(&mut **transaction)
     .await?;
     set_shared(transaction, row_ids, false).await?;
+    sqlx::query!(
+        "UPDATE sync_counters SET unlinked_at = $2 WHERE user_id = ANY($1)",
+        &member_ids,
+        transaction.access.now.0,
+    )
+    .execute(&mut **transaction)
+    .await?;
     transaction.reset_replicas(member_ids);
     Ok(())
+}
+
+/// Whether a couple of the author has ended since a write was made at `updated_at`.
+pub async fn has_unlinked_since(
+    transaction: &mut SyncTransaction,
+    updated_at: Timestamp,
+) -> sqlx::Result<bool> {
+    let query = sqlx::query!(
+        "SELECT user_id FROM sync_counters WHERE user_id = $1 AND unlinked_at > $2",
+        transaction.access.user_id,
+        updated_at.0,
+    );
+    Ok(query.fetch_optional(&mut **transaction).await?.is_some())
 }
 
 /// A task that becomes private loses its assignment to the partner.

@@ -10,7 +10,7 @@ use super::{
     resource::{PendingWrite, Resource, Sharing},
     row::{Row, Visibility, WriteMetadata, load_contents, load_rows},
     transaction::SyncTransaction,
-    visibility::change_visibility,
+    visibility::{change_visibility, has_unlinked_since},
 };
 use crate::error::{ApiResult, ErrorCode};
 
@@ -24,6 +24,12 @@ pub async fn write_row<R: Resource>(
     let access = transaction.access;
     metadata.updated_at = metadata.updated_at.min(access.now);
     if R::SHARING != Sharing::OwnVisibility || content.get_parent().is_some() {
+        metadata.visibility = None;
+    }
+    // An offline device can still hold a write that was meant for a former partner.
+    if metadata.visibility == Some(Visibility::Shared)
+        && has_unlinked_since(transaction, metadata.updated_at).await?
+    {
         metadata.visibility = None;
     }
 
