@@ -92,6 +92,10 @@ export class Replica {
     this.rebuildState();
   }
 
+  appendRefusedWrite(write: Write, errorCode: ErrorCode): void {
+    this.refuseWrite(this.queue.appendWrite(write), errorCode);
+  }
+
   dismissRefusedWrite(entry: QueuedWrite): void {
     this.queue.removeEntry(entry);
     this.publishState(this.getTables());

@@ -89,6 +89,33 @@ test("a task outlives its deleted date without the reference", async () => {
   expect(device.listRows("tasks")).toMatchObject([{ title: "Book", dateEventId: null }]);
 });
 
+test("an edit of a row that is gone keeps its text as a refused write", async () => {
+  const device = await fixture.createDevice();
+  const { writer, replica } = device.account;
+  const { id } = writer.createRow("gift-ideas", { title: "Scarf" });
+  writer.deleteRow("gift-ideas", id);
+
+  writer.updateRow("gift-ideas", id, { note: "The green one" });
+  await device.syncNow();
+
+  expect(device.listRows("gift-ideas")).toEqual([]);
+  expect(replica.store.getState().refusedWrites).toMatchObject([
+    { row: { note: "The green one" }, errorCode: "not_found" },
+  ]);
+});
+
+test("a task added to the partner's goal is the partner's before it is sent", async () => {
+  const { account } = await fixture.createDevice();
+  const { account: partner } = await fixture.createDevice("jo@keepdear.example");
+  fixture.server.linkCouple(account.userId, partner.userId, "monthly");
+  const goal = partner.writer.createRow("goals", { title: "Trip", visibility: "shared" });
+  await jest.advanceTimersByTimeAsync(10);
+
+  const task = account.writer.createRow("tasks", { goalId: goal.id, title: "Book flights" });
+
+  expect(task.ownerId).toBe(partner.userId);
+});
+
 test("a batch notifies the screens once", async () => {
   const device = await fixture.createDevice();
   const { writer, replica } = device.account;

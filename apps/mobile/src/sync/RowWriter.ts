@@ -1,6 +1,7 @@
 import {
   ACCESS_FIELDS,
   type NewRowFields,
+  REFERENCES,
   type ResourceName,
   ROW_DEFAULTS,
   type Row,
@@ -41,7 +42,7 @@ export class RowWriter {
     const currentRow = this.getRow(resource, id);
     const updatedAt = this.createStamp(id, currentRow);
     const createdAt = currentRow?.createdAt ?? updatedAt;
-    const metadata = { id, ownerId: this.options.userId, createdAt, updatedAt };
+    const metadata = { id, ownerId: this.getOwnerId(resource, fields), createdAt, updatedAt };
     // The defaults supply exactly the fields that `NewRowFields` makes optional.
     const row = {
       ...ROW_DEFAULTS[resource],
@@ -52,15 +53,18 @@ export class RowWriter {
     return row;
   }
 
-  /** Queues nothing when `patch` changes no field, or when the row no longer exists. */
+  /** Queues nothing when `patch` changes no field. If the row is gone, the edit is refused. */
   updateRow<Resource extends ResourceName>(
     resource: Resource,
     id: string,
     patch: Partial<RowFields<Resource>>,
   ): void {
     const currentRow = this.getRow(resource, id);
-    if (!currentRow) return;
     const changes = omitUndefined(patch);
+    if (!currentRow) {
+      this.refuseEdit(resource, id, changes);
+      return;
+    }
     const isChanged = Object.entries(changes).some(
       ([field, value]) => value !== Reflect.get(currentRow, field),
     );
@@ -107,6 +111,25 @@ export class RowWriter {
     const batchRow = this.activeBatch?.rowsById.get(id);
     if (batchRow !== undefined) return batchRow ?? undefined;
     return this.options.replica.getTables()[resource].get(id);
+  }
+
+  /** A row that follows a parent belongs to the parent's owner, who may be the partner. */
+  private getOwnerId(resource: ResourceName, fields: object): string {
+    const parent = REFERENCES.filter(
+      (reference) => reference.resource === resource && reference.onDelete === "erase",
+    )
+      .map(({ target, field }) => this.getRow(target, Reflect.get(fields, field)))
+      .find((row) => row !== undefined);
+    return parent?.ownerId ?? this.options.userId;
+  }
+
+  /** Keeps the text of a form whose row was deleted or unshared while it was open. */
+  private refuseEdit(resource: ResourceName, id: string, changes: object): void {
+    const { replica, userId } = this.options;
+    const updatedAt = this.createStamp(id, undefined);
+    // A refused write is neither applied nor sent, so its row may lack the unchanged fields.
+    const row = { ...changes, id, ownerId: userId, createdAt: updatedAt, updatedAt } as Row;
+    replica.appendRefusedWrite({ action: "put", resource, row, omittedFields: [] }, "not_found");
   }
 
   private collectWrites(makeWrites: () => void, options: { isHeld: boolean }): QueuedWrite[] {

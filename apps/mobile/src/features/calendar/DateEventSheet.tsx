@@ -99,7 +99,9 @@ function DateEventSheet({
     }
     const keepsDefaultTitle = values.title === getDefaultTitle(tables.people, event);
     const title = changes.personId && keepsDefaultTitle ? defaultTitle : changes.title;
-    updateDateEvent(account, event.id, toRowPatch({ ...changes, title }));
+    // A future date that becomes a yearly birthday loses its year without being edited.
+    const date = values.date.yearKnown === event.yearKnown ? changes.date : values.date;
+    updateDateEvent(account, event.id, toRowPatch({ ...changes, title, date }));
   }
 
   function handleDelete(): void {

@@ -153,3 +153,13 @@ test("the partner's edit of a birthday moves the shared event", async () => {
 
   expect(getOnlyEvent(owner).date).toBe("1967-01-20");
 });
+
+test("editing a private event's reminder keeps the partner's correction of the birthday", async () => {
+  const { owner, partner, person } = await createCoupleWithSharedPerson();
+  updatePerson(partner.account, person.id, { birthday: "1967-01-20" });
+  await jest.advanceTimersByTimeAsync(10);
+
+  updateDateEvent(owner.account, getOnlyEvent(owner).id, { reminderDays: 3 });
+
+  expect(owner.listRows("people")).toMatchObject([{ birthday: "1967-01-20" }]);
+});

@@ -12,6 +12,8 @@ import { listRowsBy } from "../../sync/selectors";
 import type { Table } from "../../sync/tables";
 import type { DateEvent } from "./occurrences";
 
+const BIRTHDAY_FIELDS = ["personId", "type", "repeatsYearly", "date", "yearKnown"] as const;
+
 type Person = Row<"people">;
 type WritableAccount = Pick<Account, "userId" | "writer" | "replica">;
 type BirthdayCandidate = Pick<DateEvent, "type" | "repeatsYearly"> & { personId?: string | null };
@@ -58,7 +60,10 @@ export function updatePerson(
 ): void {
   const { writer, replica } = account;
   const person = replica.getTables().people.get(personId);
-  if (!person) return;
+  if (!person) {
+    writer.updateRow("people", personId, patch); // Refuses the edit and keeps its text.
+    return;
+  }
   const {
     name = person.name,
     birthday = person.birthday,
@@ -92,7 +97,10 @@ export function updateDateEvent(
   patch: Partial<RowFields<"date-events">>,
 ): void {
   const event = account.replica.getTables()["date-events"].get(eventId);
-  if (!event) return;
+  if (!event) {
+    account.writer.updateRow("date-events", eventId, patch); // Refuses the edit and keeps its text.
+    return;
+  }
   const {
     personId = event.personId,
     type = event.type,
@@ -103,6 +111,8 @@ export function updateDateEvent(
   const updatedEvent = { ...event, personId, type, repeatsYearly, date, yearKnown };
   account.writer.batchWrites(() => {
     account.writer.updateRow("date-events", eventId, patch);
+    // The person may hold a correction by the partner, who cannot read a private event.
+    if (BIRTHDAY_FIELDS.every((field) => updatedEvent[field] === event[field])) return;
     if (!isBirthdayEvent(updatedEvent) || personId !== event.personId) {
       clearPersonsBirthday(account, event);
     }

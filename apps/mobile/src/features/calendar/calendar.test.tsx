@@ -39,6 +39,25 @@ test("a birthday entered with its coming date gets no year of birth", async () =
   expect(server.listRows("date-events")).toMatchObject([{ date: "2000-03-05", yearKnown: false }]);
 });
 
+test("a coming date that is changed into a birthday gets no year of birth", async () => {
+  const { server } = await renderApp({
+    seed: ({ seeder }) =>
+      seeder.addRow("date-events", {
+        title: "Ada",
+        type: "other",
+        date: "2027-03-05",
+        repeatsYearly: true,
+      }),
+    path: ({ id }) => `/dates/${id}`,
+  });
+  await pressControl("Edit date");
+
+  await pressControl("Birthday", "tab");
+  await save();
+
+  expect(server.listRows("date-events")).toMatchObject([{ date: "2000-03-05", yearKnown: false }]);
+});
+
 test.each(["Pacific/Pago_Pago", "Pacific/Kiritimati"])(
   "in %s, 12 July survives a sync and a second save",
   async (timeZone) => {

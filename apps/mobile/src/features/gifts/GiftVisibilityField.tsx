@@ -3,10 +3,10 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { FieldBinding } from "../../forms";
 import { useRow } from "../../sync/hooks";
-import { FormVisibilityField, type Visibility, VisibilityNote } from "../sharing";
+import { FormVisibilityField, useIsOwnRow, type Visibility, VisibilityNote } from "../sharing";
 
 type GiftVisibilityFieldProps<Values extends FieldValues> = FieldBinding<Values, Visibility> & {
-  row: { ownerId: string } | undefined;
+  row: { ownerId: string; visibility: Visibility } | undefined;
   personId: string | null;
 };
 
@@ -17,12 +17,20 @@ export function GiftVisibilityField<Values extends FieldValues>({
 }: GiftVisibilityFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const person = useRow("people", personId);
-  if (person?.visibility !== "private") return <FormVisibilityField {...field} />;
+  const { visibility } = useForcedVisibility(field.row, personId);
+  if (!person || !visibility) return <FormVisibilityField {...field} />;
   const message = t("sharing.privatePerson", { name: person.name });
   return <VisibilityNote visibility="private" message={message} />;
 }
 
-/** The visibility that a gift for `personId` must have, as fields to save over the form's. */
-export function useForcedVisibility(personId: string | null): { visibility?: "private" } {
-  return useRow("people", personId)?.visibility === "private" ? { visibility: "private" } : {};
+/**
+ * The visibility that a gift for `personId` must have, as fields to save over the form's. The
+ * partner's `row` stays shared after the user makes its person private.
+ */
+export function useForcedVisibility(
+  row: { ownerId: string } | undefined,
+  personId: string | null,
+): { visibility?: "private" } {
+  const isPersonPrivate = useRow("people", personId)?.visibility === "private";
+  return useIsOwnRow(row) && isPersonPrivate ? { visibility: "private" } : {};
 }

@@ -76,7 +76,7 @@ function IdeaSheet({
   const { control } = form;
   const linkImport = useLinkImport(form);
   const personId = useWatch({ control, name: "personId" });
-  const forcedVisibility = useForcedVisibility(personId);
+  const forcedVisibility = useForcedVisibility(idea, personId);
 
   async function saveIdea(values: IdeaValues, changes: Partial<IdeaValues>): Promise<void> {
     const { price, photo = "keep", ...fields } = idea ? changes : values;

@@ -78,7 +78,7 @@ function PromiseSheet({ promise, preset = {} }: PromiseSheetProps): ReactElement
   });
   const { control } = form;
   const personId = useWatch({ control, name: "personId" });
-  const forcedVisibility = useForcedVisibility(personId);
+  const forcedVisibility = useForcedVisibility(promise, personId);
 
   // A proposal follows the chosen person and occasion until the user has set the date themselves.
   const canProposeDate = (): boolean => !isGiven && !form.getFieldState("date").isDirty;
@@ -95,17 +95,20 @@ function PromiseSheet({ promise, preset = {} }: PromiseSheetProps): ReactElement
     if (event && canProposeDate()) form.setValue("date", proposeOccasion([event], today).dueDate);
   }
 
-  function savePromise({ date, price, ...values }: PromiseValues): void {
+  function savePromise(
+    { date, price, ...values }: PromiseValues,
+    changes: Partial<PromiseValues>,
+  ): void {
     const dates = isGiven ? { givenOn: date } : { dueDate: date };
-    const fields = {
-      ...values,
-      ...dates,
-      price: price.amount,
-      currency: price.currency,
-      ...forcedVisibility,
-    };
-    if (promise) writer.updateRow("promises", promise.id, pickChanges(promise, fields));
-    else createPromise(writer, { ...preset, dueDate: date, ...fields });
+    const fields = { ...values, ...dates, ...forcedVisibility };
+    // An amount and its currency are written together or not at all.
+    const money = promise ? changes.price : price;
+    const priceFields = { price: money?.amount, currency: money?.currency };
+    if (promise) {
+      writer.updateRow("promises", promise.id, { ...pickChanges(promise, fields), ...priceFields });
+    } else {
+      createPromise(writer, { ...preset, dueDate: date, ...fields, ...priceFields });
+    }
   }
 
   function deleteWithUndo(row: Row<"promises">): void {

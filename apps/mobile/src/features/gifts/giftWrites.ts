@@ -10,12 +10,12 @@ export function createPromise(writer: RowWriter, fields: NewRowFields<"promises"
   });
 }
 
-/** A promise starts as private as its idea, since the gift may be for the partner. */
+/** A promise starts private even if its idea is shared, since the gift may be for the partner. */
 export function getPromiseFields(
   idea: Row<"gift-ideas">,
 ): Omit<NewRowFields<"promises">, "dueDate"> {
-  const { id, personId, title, price, currency, visibility } = idea;
-  return { giftIdeaId: id, personId, title, price, currency, visibility };
+  const { id, personId, title, price, currency } = idea;
+  return { giftIdeaId: id, personId, title, price, currency };
 }
 
 /** Marks `promise` as given on `givenOn`, or opens it again when `givenOn` is null. */

@@ -17,7 +17,7 @@ import {
 import { useToday } from "../../lib/useToday";
 import { useAccount } from "../../session/SessionContext";
 import { useTable } from "../../sync/hooks";
-import { createPerson, getBirthday, updatePerson } from "../calendar/birthdays";
+import { createPerson, getBirthday, listBirthdayEvents, updatePerson } from "../calendar/birthdays";
 import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
 import { FormVisibilityField, visibilitySchema } from "../sharing";
 import { DEFAULT_CLOSENESS, getBirthdayFields, RELATIONS } from "./personFields";
@@ -56,6 +56,10 @@ function PersonSheet({ person }: PersonSheetProps): ReactElement {
     visibility: person?.visibility ?? "private",
   });
   const { control } = form;
+  // Clearing a birthday deletes its events, and only the partner may delete theirs.
+  const canClearBirthday =
+    !person ||
+    listBirthdayEvents(events, person.id).every(({ ownerId }) => ownerId === account.userId);
   const levelNames = t("people.closeness.levels", { returnObjects: true });
 
   async function addPerson({ birthday, photo, ...fields }: PersonValues): Promise<void> {
@@ -108,7 +112,7 @@ function PersonSheet({ person }: PersonSheetProps): ReactElement {
         name="birthday"
         label={t("people.form.birthday")}
         maximumDate={today}
-        isOptional
+        isOptional={canClearBirthday}
       />
       <FormPhotoField control={control} name="photo" parentField="personId" row={person} />
       <FormVisibilityField

@@ -181,6 +181,22 @@ test("open promises and the user's open tasks remind on their due date", async (
   expect((await listReminders()).map(({ title }) => title)).toEqual(["Open promise", "Own task"]);
 });
 
+test("the reminder of the partner's promise does not call it the user's", async () => {
+  const { device, push, listReminders } = await launchPhone();
+  push.setPermission("granted");
+  const { account: partner } = await fixture.createDevice("jo@keepdear.example");
+  fixture.server.linkCouple(partner.userId, device.account.userId, "monthly");
+
+  partner.writer.createRow("promises", {
+    title: "Robe",
+    dueDate: "2027-02-01",
+    visibility: "shared",
+  });
+  await settle();
+
+  expect(await listReminders()).toMatchObject([{ title: "Robe", body: "Due today." }]);
+});
+
 describe("a date that the partner shared", () => {
   async function launchLinkedPhone() {
     const phone = await launchPhone();

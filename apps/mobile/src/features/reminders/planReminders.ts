@@ -96,18 +96,20 @@ function listEventCandidates({ tables, locale }: PlanInput, { start, end }: Peri
   );
 }
 
-function listPromiseCandidates({ tables }: PlanInput): Candidate[] {
+function listPromiseCandidates({ tables, userId }: PlanInput): Candidate[] {
   return listRows(tables.promises)
     .filter(({ done }) => !done)
-    .map(({ id, title, dueDate, personId, dateEventId }) => ({
+    .map(({ id, ownerId, title, dueDate, personId, dateEventId }) => ({
       rowId: id,
       date: dueDate,
       describe() {
+        const path = dateEventId ? `/dates/${dateEventId}` : "/promises";
+        if (ownerId !== userId) return { title, body: i18n.t("reminders.task"), path };
         const name = tables.people.get(personId ?? "")?.name;
         const body = name
           ? i18n.t("reminders.promiseToPerson", { name })
           : i18n.t("reminders.promise");
-        return { title, body, path: dateEventId ? `/dates/${dateEventId}` : "/promises" };
+        return { title, body, path };
       },
     }));
 }

@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { type FieldBinding, FormSegmentedField } from "../../forms";
-import { usePartner } from "../../session/hooks";
 import { VisibilityNote } from "./VisibilityNote";
-import { useIsOwnRow, type Visibility } from "./visibility";
+import { useIsOwnRow, useSharingPartner, type Visibility } from "./visibility";
 
 type FormVisibilityFieldProps<Values extends FieldValues> = FieldBinding<Values, Visibility> & {
   /** The edited row, or undefined for a new one. */
-  row: { ownerId: string } | undefined;
+  row: { ownerId: string; visibility: Visibility } | undefined;
   hint?: string;
 };
 
@@ -18,7 +17,7 @@ export function FormVisibilityField<Values extends FieldValues>({
   ...field
 }: FormVisibilityFieldProps<Values>): ReactElement | null {
   const { t } = useTranslation();
-  const partner = usePartner();
+  const partner = useSharingPartner(row?.visibility);
   const isOwnRow = useIsOwnRow(row);
   if (!partner) return null;
 

@@ -3,15 +3,14 @@ import Lock from "lucide-react-native/icons/lock";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { usePartner } from "../../session/hooks";
-import type { Visibility } from "./visibility";
+import { useSharingPartner, type Visibility } from "./visibility";
 
 type VisibilityNoteProps = { visibility: Visibility; message?: string };
 
 /** In a couple, says who will see a row whose visibility the form cannot change. */
 export function VisibilityNote({ visibility, message }: VisibilityNoteProps): ReactElement | null {
   const { t } = useTranslation();
-  const partner = usePartner();
+  const partner = useSharingPartner(visibility);
   if (!partner) return null;
   return (
     <Inline gap="sm">
