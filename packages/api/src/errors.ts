@@ -36,3 +36,9 @@ export function isErrorBody(value: unknown): value is ErrorBody {
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500 && ![401, 429].includes(error.status);
 }
+
+/** A rejection handler that turns status 404 into null, and rethrows any other `error`. */
+export function ignoreNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.status === 404) return null;
+  throw error;
+}

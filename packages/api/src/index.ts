@@ -1,5 +1,12 @@
-export { type AccessTokenSource, ApiClient } from "./ApiClient";
-export { ApiError, type ErrorBody, type ErrorCode, isRefusal, NetworkError } from "./errors";
+export { ApiClient } from "./ApiClient";
+export {
+  ApiError,
+  type ErrorBody,
+  type ErrorCode,
+  ignoreNotFound,
+  isRefusal,
+  NetworkError,
+} from "./errors";
 export { networkTransport } from "./networkTransport";
 export type { Method, OperationInput, OperationResult, PathWith } from "./operations";
 export { RealtimeClient, type RealtimeEvent } from "./RealtimeClient";
@@ -16,7 +23,6 @@ export {
   type Row,
   type RowChange,
   type RowFields,
-  type RowMetadata,
   type Schemas,
 } from "./resources";
 export { SessionTokens, type TokenPair } from "./SessionTokens";

@@ -9,6 +9,6 @@ export { FormDateField, FormPartialDateField } from "./dateFields";
 export { createMoneyInput, FormMoneyField, useMoneyInput } from "./FormMoneyField";
 export { FormSheet } from "./FormSheet";
 export * from "./schemas";
-export { FormTextField, FormUrlField } from "./textFields";
+export { FormEmailField, FormTextField, FormUrlField } from "./textFields";
 export { type FieldBinding, useField } from "./useField";
 export { useSchemaForm } from "./useSchemaForm";

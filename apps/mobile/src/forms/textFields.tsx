@@ -54,6 +54,20 @@ export function FormTextField<Values extends FieldValues>({
   );
 }
 
+export function FormEmailField<Values extends FieldValues>(
+  props: FormTextFieldProps<Values>,
+): ReactElement {
+  return (
+    <FormTextField
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete="email"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
 /** A link field with a paste button. Pasted text is reduced to the link in it. */
 export function FormUrlField<Values extends FieldValues>({
   onPasteLink,

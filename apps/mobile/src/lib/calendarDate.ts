@@ -17,6 +17,8 @@ export type DateParts = {
 /** The stored year of a date whose year is unknown. It is a leap year, so 29 February fits. */
 export const UNKNOWN_YEAR = 2000;
 
+export const DAYS_PER_WEEK = 7;
+
 const DATE_PATTERN = "YYYY-MM-DD";
 
 /** UTC has no offset changes, so every day in it is 24 hours long. */
@@ -31,6 +33,12 @@ export function isCalendarDate(text: string): boolean {
 /** Earlier first. On Hermes, `localeCompare` would make a platform call for each pair. */
 export function compareDates(first: CalendarDate, second: CalendarDate): number {
   return Number(first > second) - Number(first < second);
+}
+
+/** Earlier first, and those without a date last. */
+export function compareDueDates(first: CalendarDate | null, second: CalendarDate | null): number {
+  if (first === null || second === null) return Number(first === null) - Number(second === null);
+  return compareDates(first, second);
 }
 
 export function getDateParts(date: CalendarDate): DateParts {

@@ -2,13 +2,12 @@ import type { TFunction } from "i18next";
 import {
   type CalendarDate,
   countDaysBetween,
+  DAYS_PER_WEEK,
   type DateStyle,
   formatCalendarDate,
   getDateParts,
 } from "./calendarDate";
 import { formatMoney } from "./money";
-
-const DAYS_PER_WEEK = 7;
 
 export type Formatters = {
   locale: string;

@@ -1,4 +1,4 @@
-import { type ApiClient, ApiError, type Schemas } from "@keepdear/api";
+import { type ApiClient, ignoreNotFound, type Schemas } from "@keepdear/api";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type AccountStorage, CACHE_PREFIX } from "../storage/AccountStorage";
@@ -36,18 +36,20 @@ export class Profile {
     this.store.setState({ couple: couple ?? null, isCoupleLoaded: couple !== undefined });
   }
 
-  /** Never rejects: after a failure the cached state stays until the next connection. */
+  /** Never rejects. */
   async refresh(): Promise<void> {
     const revision = ++this.revision;
     try {
       const [user, couple] = await Promise.all([
         this.api.request("get", "/v1/account", {}),
-        this.fetchCouple(),
+        this.api.request("get", "/v1/couple", {}).catch(ignoreNotFound),
       ]);
       if (revision !== this.revision) return;
       this.setUser(user);
       this.setCouple(couple);
-    } catch {}
+    } catch {
+      // The cached state stays until the next connection refreshes it.
+    }
   }
 
   setUser(user: User): void {
@@ -61,15 +63,6 @@ export class Profile {
     if (state.isCoupleLoaded && isEqualJson(couple, state.couple)) return;
     this.store.setState({ couple, isCoupleLoaded: true });
     this.storage.writeValue(COUPLE_KEY, couple);
-  }
-
-  private async fetchCouple(): Promise<Couple | null> {
-    try {
-      return await this.api.request("get", "/v1/couple", {});
-    } catch (error) {
-      if (error instanceof ApiError && error.status === 404) return null;
-      throw error;
-    }
   }
 }
 

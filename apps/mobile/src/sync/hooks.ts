@@ -1,6 +1,7 @@
 import type { ResourceName, Row } from "@keepdear/api";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
+import { useIsOnline } from "../session/hooks";
 import { useAccount } from "../session/SessionContext";
 import type { ReplicaState } from "./Replica";
 import type { RowWriter } from "./RowWriter";
@@ -44,9 +45,11 @@ export function useWriter(): RowWriter {
   return useAccount().writer;
 }
 
-/** True while the server has not yet accepted a write to the row `id`. */
-export function useIsUnsent(id: string): boolean {
-  return useReplica(({ unsentWrites }) => unsentWrites.some(({ row }) => row.id === id));
+/** True while writes cannot reach the server: the device is offline, or the last sync failed. */
+export function useIsSyncBlocked(): boolean {
+  const isOnline = useIsOnline();
+  const failure = useSyncFailure();
+  return !isOnline || failure !== null;
 }
 
 export function useSyncFailure(): SyncFailure | null {

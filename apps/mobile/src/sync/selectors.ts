@@ -1,4 +1,5 @@
 import type { ResourceName, Row } from "@keepdear/api";
+import { groupBy } from "../lib/groupBy";
 import type { Table } from "./tables";
 
 export type ReferenceField<Resource extends ResourceName> = keyof Row<Resource> & `${string}Id`;
@@ -27,16 +28,9 @@ export function listRowsBy<Resource extends ResourceName>(
   id: string | null,
 ): readonly Row<Resource>[] {
   const { rows, groupsByField } = getIndexes(table);
-  let groups = groupsByField.get(field);
-  if (!groups) {
-    groups = new Map();
-    for (const row of rows) {
-      const group = groups.get(row[field]) ?? [];
-      group.push(row);
-      groups.set(row[field], group);
-    }
-    groupsByField.set(field, groups);
-  }
+  const groups =
+    groupsByField.get(field) ?? groupBy<Row<Resource>, unknown>(rows, (row) => row[field]);
+  groupsByField.set(field, groups);
   return groups.get(id) ?? NO_ROWS;
 }
 

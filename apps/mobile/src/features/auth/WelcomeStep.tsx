@@ -11,7 +11,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
-import { emailSchema, FormTextField, useSchemaForm } from "../../forms";
+import { emailSchema, FormEmailField, useSchemaForm } from "../../forms";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { useSessionState } from "../../session/hooks";
 import { useSessionManager } from "../../session/SessionContext";
@@ -70,16 +70,12 @@ export function WelcomeStep({ initialEmail, onCodeSent }: WelcomeStepProps): Rea
       {endReason === "expired" && <Banner message={t("auth.welcome.expired")} />}
       {endReason === "account_deleted" && <Banner message={t("auth.welcome.accountDeleted")} />}
       <AppleSignIn />
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
         label={t("auth.welcome.emailLabel")}
         placeholder={t("auth.welcome.emailPlaceholder")}
         hint={t("auth.welcome.emailHint")}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="go"
         onSubmitEditing={() => requestCode()}
       />

@@ -3,10 +3,11 @@ import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import type { CalendarDate } from "../../lib/calendarDate";
+import { groupBy } from "../../lib/groupBy";
 import { useFormatters } from "../../lib/useFormatters";
 import { useServices } from "../../services/ServicesContext";
 import { DayCell } from "./DayCell";
-import { getMonthEnd, groupOccurrences, listWeeks } from "./months";
+import { getMonthEnd, listWeeks } from "./months";
 import type { Occurrence } from "./occurrences";
 
 const SWIPE_START_DISTANCE = 16;
@@ -30,7 +31,7 @@ export function MonthGrid({
   const { formatDate } = useFormatters();
   const { firstWeekday } = useServices().locale.getSettings();
   const weeks = useMemo(() => listWeeks(monthStart, firstWeekday), [monthStart, firstWeekday]);
-  const occurrencesByDate = groupOccurrences(occurrences);
+  const occurrencesByDate = groupBy(occurrences, ({ date }) => date);
   const monthEnd = getMonthEnd(monthStart);
   const swipe = usePanGesture({
     runOnJS: true,

@@ -3,12 +3,10 @@ import {
   addMonths,
   type CalendarDate,
   createDate,
+  DAYS_PER_WEEK,
   getDateParts,
   getWeekday,
 } from "../../lib/calendarDate";
-import type { Occurrence } from "./occurrences";
-
-const DAYS_PER_WEEK = 7;
 
 export function getMonthStart(date: CalendarDate): CalendarDate {
   return createDate({ ...getDateParts(date), day: 1 });
@@ -27,19 +25,4 @@ export function listWeeks(monthStart: CalendarDate, firstWeekday: number): Calen
       addDays(monthStart, weekIndex * DAYS_PER_WEEK + dayIndex - leadingDayCount),
     ),
   );
-}
-
-/** Groups `occurrences` by the result of `getGroupDate`, keeping their order. */
-export function groupOccurrences(
-  occurrences: readonly Occurrence[],
-  getGroupDate: (date: CalendarDate) => CalendarDate = (date) => date,
-): Map<CalendarDate, Occurrence[]> {
-  const groups = new Map<CalendarDate, Occurrence[]>();
-  for (const occurrence of occurrences) {
-    const groupDate = getGroupDate(occurrence.date);
-    const group = groups.get(groupDate) ?? [];
-    group.push(occurrence);
-    groups.set(groupDate, group);
-  }
-  return groups;
 }

@@ -2,11 +2,12 @@ import type { ListSection } from "@keepdear/design-system";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays, type CalendarDate, compareDates, getDateParts } from "../../lib/calendarDate";
+import { groupBy } from "../../lib/groupBy";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRows } from "../../sync/hooks";
 import { useDateEventSheet } from "./DateEventSheet";
-import { getMonthEnd, getMonthStart, groupOccurrences } from "./months";
+import { getMonthEnd, getMonthStart } from "./months";
 import { listOccurrencesBetween, listUpcomingOccurrences, type Occurrence } from "./occurrences";
 
 type Section = ListSection<Occurrence>;
@@ -18,7 +19,8 @@ export function useListSections(): Section[] {
   const today = useToday();
   const events = useRows("date-events");
   return useMemo(() => {
-    const months = groupOccurrences(listUpcomingOccurrences(events, today), getMonthStart);
+    const upcomingOccurrences = listUpcomingOccurrences(events, today);
+    const months = groupBy(upcomingOccurrences, ({ date }) => getMonthStart(date));
     const monthSections = [...months].map(([monthStart, items]) => {
       const isCurrentYear = getDateParts(monthStart).year === getDateParts(today).year;
       const label = formatDate(monthStart, isCurrentYear ? "month" : "monthYear");

@@ -7,14 +7,13 @@ import {
   PageHeading,
   SearchField,
   Stack,
-  useConfirmDiscard,
   useSheet,
 } from "@keepdear/design-system";
-import { usePreventRemove } from "expo-router";
 import BookUser from "lucide-react-native/icons/book-user";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../components/BackBar";
+import { useDiscardGuard } from "../../components/useDiscardGuard";
 import { matchesQuery } from "../../lib/text";
 import type { DeviceContact } from "../../services/contacts";
 import { BirthdayEntrySheet } from "./BirthdayEntrySheet";
@@ -31,16 +30,11 @@ type ContactReviewProps = {
 export function ContactReview(props: ContactReviewProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useSheet();
-  const confirmDiscard = useConfirmDiscard();
   const { entries, hasTypedBirthdays, discardTypedBirthdays, setSelected, setBirthday } =
     useImportSelection(props.contacts);
   const [query, setQuery] = useState("");
 
-  usePreventRemove(hasTypedBirthdays, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
-    discardTypedBirthdays();
-    repeat();
-  });
+  useDiscardGuard(hasTypedBirthdays, discardTypedBirthdays);
 
   const hasEntries = entries.length > 0;
   const selectedEntries = entries.filter(({ isSelected }) => isSelected);

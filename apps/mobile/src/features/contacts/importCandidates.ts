@@ -1,6 +1,7 @@
 import { v5 as uuidv5 } from "uuid";
 import { MAX_TITLE_LENGTH } from "../../forms/schemas";
 import { type CalendarDate, isCalendarDate, UNKNOWN_YEAR } from "../../lib/calendarDate";
+import { groupBy } from "../../lib/groupBy";
 import { compareText, foldText, truncateText } from "../../lib/text";
 import type { ContactBirthday, DeviceContact } from "../../services/contacts";
 import type { Birthday } from "../calendar/birthdays";
@@ -48,7 +49,7 @@ export function mergeContacts(
     .sort((first, second) => rankBirthday(second.birthday) - rankBirthday(first.birthday));
 
   const mergedContacts: NamedBirthday[] = [];
-  for (const [nameKey, namesakes] of groupByName(cards)) {
+  for (const [nameKey, namesakes] of groupBy(cards, getNameKey)) {
     const monthDays = new Set<string>();
     for (const card of namesakes) {
       const monthDay = getMonthDay(card.birthday);
@@ -67,11 +68,11 @@ export function listImportCandidates(
   people: readonly NamedBirthday[],
 ): ImportCandidate[] {
   const peopleById = new Map(people.map((person) => [person.id, person]));
-  const peopleByName = groupByName(people);
+  const peopleByName = groupBy(people, getNameKey);
   const matchedIds = new Set(contacts.map(({ id }) => id));
 
   return contacts.map((contact) => {
-    const namesakes = peopleByName.get(getNameKey(contact.name)) ?? [];
+    const namesakes = peopleByName.get(getNameKey(contact)) ?? [];
     const unmatchedNamesakes = namesakes.filter(({ id }) => !matchedIds.has(id));
     const person = peopleById.get(contact.id) ?? findByBirthday(unmatchedNamesakes, contact);
     const hasBirthday = contact.birthday !== null;
@@ -96,22 +97,9 @@ function findByBirthday(
 }
 
 /** Equal for "Anna Müller" and "MULLER, Anna". */
-function getNameKey(name: string): string {
+function getNameKey({ name }: { name: string }): string {
   const words = foldText(name).split(/[\s,.]+/);
   return words.filter(Boolean).sort().join(" ");
-}
-
-function groupByName<Entry extends { name: string }>(
-  entries: readonly Entry[],
-): Map<string, Entry[]> {
-  const groups = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const nameKey = getNameKey(entry.name);
-    const group = groups.get(nameKey) ?? [];
-    group.push(entry);
-    groups.set(nameKey, group);
-  }
-  return groups;
 }
 
 function getMonthDay(birthday: Birthday | null): string {

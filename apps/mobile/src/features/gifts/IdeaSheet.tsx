@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import {
   FormMoneyField,
   FormSheet,
@@ -61,7 +61,7 @@ function IdeaSheet({
 }: IdeaSheetProps): ReactElement {
   const { t } = useTranslation();
   const writer = useWriter();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const isOwnIdea = useIsOwnRow(idea);
   const savePhoto = useSavePhoto();
   const form = useSchemaForm(schema, {
@@ -93,10 +93,6 @@ function IdeaSheet({
     await savePhoto({ field: "giftIdeaId", id }, photo);
   }
 
-  function deleteIdea({ id, title }: Row<"gift-ideas">): void {
-    writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("gift-ideas", id));
-  }
-
   return (
     <FormSheet
       form={form}
@@ -104,7 +100,7 @@ function IdeaSheet({
       isEditing={idea !== undefined}
       addAnother={{ focusField: "title", keptFields: ["personId", "visibility"] }}
       onSubmit={saveIdea}
-      onDelete={idea && isOwnIdea ? () => deleteIdea(idea) : undefined}
+      onDelete={idea && isOwnIdea ? () => deleteWithUndo("gift-ideas", idea) : undefined}
     >
       <LinkImportStatus lookup={linkImport.lookup} />
       <FormTextField

@@ -10,8 +10,8 @@ import Wallet from "lucide-react-native/icons/wallet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar, goBack } from "../../components/BackBar";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
-import { useRowsBy, useWriter } from "../../sync/hooks";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
+import { useRowsBy } from "../../sync/hooks";
 import { useIsOwnRow } from "../sharing";
 import { GoalSheet } from "./GoalSheet";
 import { SpendingSheet } from "./SpendingSheet";
@@ -19,8 +19,7 @@ import { StageSheet } from "./StageSheet";
 
 export function GoalBar({ goal }: { goal: Row<"goals"> }): ReactElement {
   const { t } = useTranslation();
-  const writer = useWriter();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const openSheet = useSheet();
   const openActionMenu = useActionMenu();
   const isOwnGoal = useIsOwnRow(goal);
@@ -29,7 +28,7 @@ export function GoalBar({ goal }: { goal: Row<"goals"> }): ReactElement {
 
   function deleteGoal(): void {
     goBack();
-    writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("goals", id));
+    deleteWithUndo("goals", goal);
   }
 
   function openMenu(): void {

@@ -1,7 +1,8 @@
 import type { Row } from "@keepdear/api";
-import { Inline, ProgressBar, Stack, Text, type Tone } from "@keepdear/design-system";
-import type { ReactElement, ReactNode } from "react";
+import { ProgressBar } from "@keepdear/design-system";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Meter } from "../../components/Meter";
 import { useFormatters } from "../../lib/useFormatters";
 import { getOverspend, type Progress } from "./goalProgress";
 
@@ -56,21 +57,5 @@ export function BudgetMeter({ goal }: { goal: Row<"goals"> }): ReactElement | nu
         tone={isOver ? "danger" : "success"}
       />
     </Meter>
-  );
-}
-
-type MeterProps = { text: string; value?: string; tone?: Tone; children?: ReactNode };
-
-function Meter({ text, value, tone, children }: MeterProps): ReactElement {
-  return (
-    <Stack gap="sm">
-      <Inline justify="space-between" gap="sm" isWrapping>
-        <Text variant="label">{text}</Text>
-        <Text variant="labelStrong" tone={tone}>
-          {value}
-        </Text>
-      </Inline>
-      {children}
-    </Stack>
   );
 }

@@ -7,21 +7,19 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../components/BackBar";
 import { SyncBanner } from "../../components/SyncBanner";
-import { compareDates } from "../../lib/calendarDate";
+import { compareDueDates } from "../../lib/calendarDate";
 import { useIsFirstLoad, usePullToRefresh, useRows, useTable } from "../../sync/hooks";
 import { listRowsBy } from "../../sync/selectors";
 import { GoalRow } from "./GoalRow";
 import { GoalSheet } from "./GoalSheet";
 import { getProgress } from "./goalProgress";
 
-const NO_DEADLINE = "9999-12-31";
-
 export function GoalsScreen(): ReactElement {
   const { t } = useTranslation();
   const openSheet = useSheet();
   const tasks = useTable("tasks");
   const goals = [...useRows("goals")].sort((first, second) =>
-    compareDates(first.deadline ?? NO_DEADLINE, second.deadline ?? NO_DEADLINE),
+    compareDueDates(first.deadline, second.deadline),
   );
   const isReached = ({ id }: Row<"goals">): boolean =>
     getProgress(listRowsBy(tasks, "goalId", id)).ratio === 1;

@@ -1,4 +1,4 @@
-import { type ApiClient, ApiError, type Schemas } from "@keepdear/api";
+import { type ApiClient, ignoreNotFound, type Schemas } from "@keepdear/api";
 import type { KeyValueStorage } from "../../services/storage";
 import { CancelTokenStore } from "./deviceRecords";
 
@@ -74,9 +74,4 @@ export class GuestClient {
     await this.cancelTokens.removeToken(cancelToken);
     return null;
   }
-}
-
-function ignoreNotFound(error: unknown): null {
-  if (error instanceof ApiError && error.status === 404) return null;
-  throw error;
 }

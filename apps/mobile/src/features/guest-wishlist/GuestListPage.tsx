@@ -1,14 +1,5 @@
 import { type ApiClient, ApiError, type Schemas } from "@keepdear/api";
-import {
-  Banner,
-  EmptyView,
-  Icon,
-  Inline,
-  ListPage,
-  PageHeading,
-  Stack,
-  Text,
-} from "@keepdear/design-system";
+import { Banner, EmptyView, ListPage, PageHeading, Stack, Text } from "@keepdear/design-system";
 import { router } from "expo-router";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Gift from "lucide-react-native/icons/gift";
@@ -16,6 +7,7 @@ import Link2Off from "lucide-react-native/icons/link-2-off";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../components/BackBar";
+import { IconNote } from "../../components/IconNote";
 import { RequestState } from "../../components/RequestState";
 import { useServices } from "../../services/ServicesContext";
 import { useIsOnline } from "../../session/hooks";
@@ -111,14 +103,7 @@ function ListHeading({ title, ownerName: name }: Schemas["GuestWishlist"]): Reac
       <Text role="heading" variant="title">
         {title}
       </Text>
-      <Inline gap="sm">
-        <Icon icon={EyeOff} size={16} tone="secondary" />
-        <Stack isFlexible>
-          <Text variant="caption" tone="secondary">
-            {t("guestWishlist.secretNote", { name })}
-          </Text>
-        </Stack>
-      </Inline>
+      <IconNote icon={EyeOff} message={t("guestWishlist.secretNote", { name })} />
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import {
   emailSchema,
+  FormEmailField,
   FormMoneyField,
   FormSheet,
   FormTextField,
@@ -37,13 +38,6 @@ const pledgeSchema = reservationSchema.extend({
   }),
   note: noteSchema,
 });
-
-const EMAIL_INPUT_PROPS = {
-  inputMode: "email",
-  autoComplete: "email",
-  autoCapitalize: "none",
-  autoCorrect: false,
-} as const;
 
 /** One key per sheet, so that submitting again after a lost response claims the gift once. */
 function useIdempotencyKey(): string {
@@ -83,13 +77,12 @@ export function ReserveSheet({
         autoFocus={guestName === ""}
         autoComplete="name"
       />
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="guestEmail"
         label={t("guestWishlist.email")}
         hint={t("guestWishlist.reserve.emailHint")}
         submitsOnReturn
-        {...EMAIL_INPUT_PROPS}
       />
     </FormSheet>
   );
@@ -151,13 +144,12 @@ export function PledgeSheet({
         label={t("guestWishlist.pledge.note")}
         placeholder={t("guestWishlist.pledge.notePlaceholder")}
       />
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="guestEmail"
         label={t("guestWishlist.email")}
         hint={t("guestWishlist.pledge.emailHint")}
         submitsOnReturn
-        {...EMAIL_INPUT_PROPS}
       />
     </FormSheet>
   );

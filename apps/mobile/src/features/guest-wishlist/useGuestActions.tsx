@@ -1,6 +1,6 @@
-import { useConfirm, useSheet, useShowToast } from "@keepdear/design-system";
+import { useConfirm, useSheet } from "@keepdear/design-system";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "../../i18n/getErrorMessage";
+import { useShowError } from "../../components/useShowError";
 import { type ClaimContext, PledgeSheet, ReserveSheet } from "./claimSheets";
 import type { GuestItem, Reservation } from "./GuestClient";
 
@@ -14,7 +14,7 @@ export function useGuestActions(context: ClaimContext): GuestActions {
   const { t } = useTranslation();
   const openSheet = useSheet();
   const confirm = useConfirm();
-  const showToast = useShowToast();
+  const showError = useShowError();
 
   function confirmCancellation({ mode, item }: Reservation): Promise<boolean> {
     return confirm({
@@ -34,7 +34,7 @@ export function useGuestActions(context: ClaimContext): GuestActions {
         await context.client.cancelReservation(reservation);
         await context.reloadList();
       } catch (error) {
-        showToast({ message: getErrorMessage(error), tone: "danger" });
+        showError(error);
       }
     },
   };

@@ -1,9 +1,5 @@
 import type { Row } from "@keepdear/api";
-import { addDays, type CalendarDate, compareDates } from "../../lib/calendarDate";
-
-const DAYS_PER_WEEK = 7;
-/** Sorts after every real date. */
-const NO_DUE_DATE = "9999-12-31";
+import { addDays, type CalendarDate, compareDueDates, DAYS_PER_WEEK } from "../../lib/calendarDate";
 
 type Task = Row<"tasks">;
 
@@ -17,15 +13,14 @@ type HomeTasks = {
 /** Splits `tasks` into the sections of Home, soonest first. */
 export function groupHomeTasks(tasks: readonly Task[], today: CalendarDate): HomeTasks {
   const weekEnd = addDays(today, DAYS_PER_WEEK);
-  const getDueDate = (task: Task): CalendarDate => task.dueDate ?? NO_DUE_DATE;
+  const isDueThisWeek = ({ dueDate }: Task): boolean => dueDate !== null && dueDate <= weekEnd;
   const sortedTasks = [...tasks].sort((first, second) =>
-    compareDates(getDueDate(first), getDueDate(second)),
+    compareDueDates(first.dueDate, second.dueDate),
   );
   return {
-    thisWeek: sortedTasks.filter((task) => getDueDate(task) <= weekEnd),
+    thisWeek: sortedTasks.filter(isDueThisWeek),
     later: sortedTasks.filter(
-      (task) =>
-        getDueDate(task) > weekEnd && (task.assigneeId || !(task.goalId || task.dateEventId)),
+      (task) => !isDueThisWeek(task) && (task.assigneeId || !(task.goalId || task.dateEventId)),
     ),
   };
 }

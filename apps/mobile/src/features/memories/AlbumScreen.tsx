@@ -20,11 +20,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar, goBack } from "../../components/BackBar";
 import { MissingRowScreen } from "../../components/MissingRowScreen";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import type { LocalImage } from "../../services/images";
-import { usePullToRefresh, useRow, useRowsBy, useWriter } from "../../sync/hooks";
+import { usePullToRefresh, useRow, useRowsBy } from "../../sync/hooks";
 import { usePhotoLibrary, usePhotoPicker } from "../photos";
 import { useIsOwnRow, useSharedMark } from "../sharing";
 import { AlbumSheet } from "./AlbumSheet";
@@ -126,15 +126,14 @@ function AlbumHeader({
 
 function AlbumBar({ album }: AlbumProps): ReactElement {
   const { t } = useTranslation();
-  const writer = useWriter();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const openSheet = useSheet();
   const openActionMenu = useActionMenu();
-  const { id, title } = album;
+  const { title } = album;
 
   function deleteAlbum(): void {
     goBack();
-    writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("albums", id));
+    deleteWithUndo("albums", album);
   }
 
   const deleteAction = {

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { joinDetails } from "../../lib/text";
 import { useToday } from "../../lib/useToday";
 import { useCouple, useUser } from "../../session/hooks";
 import { useRows } from "../../sync/hooks";
@@ -42,7 +43,8 @@ function usePromiseSummary(): string {
   const openPromises = useRows("promises").filter(({ done }) => !done);
   const overdueCount = openPromises.filter(({ dueDate }) => dueDate < today).length;
   if (openPromises.length === 0) return t("more.promises.none");
-  const openText = t("more.promises.open", { count: openPromises.length });
-  if (overdueCount === 0) return openText;
-  return `${openText} · ${t("more.promises.overdue", { count: overdueCount })}`;
+  return joinDetails(
+    t("more.promises.open", { count: openPromises.length }),
+    overdueCount > 0 && t("more.promises.overdue", { count: overdueCount }),
+  );
 }

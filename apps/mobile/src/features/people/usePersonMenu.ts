@@ -4,7 +4,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { useAccount } from "../../session/SessionContext";
 import { usePreferenceShareSheet } from "../preferences";
 import { useIsOwnRow } from "../sharing";
@@ -14,10 +14,10 @@ import { usePersonSheet } from "./PersonSheet";
 /** Returns a function that opens the actions on `person`. Only the owner shares or deletes. */
 export function usePersonMenu(person: Row<"people">, onDeleted?: () => void): () => void {
   const { t } = useTranslation();
-  const { replica, writer } = useAccount();
+  const { replica } = useAccount();
   const openMenu = useActionMenu();
   const confirm = useConfirm();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const openPersonSheet = usePersonSheet();
   const openShareSheet = usePreferenceShareSheet();
   const isOwnPerson = useIsOwnRow(person);
@@ -32,7 +32,7 @@ export function usePersonMenu(person: Row<"people">, onDeleted?: () => void): ()
     });
     if (!isConfirmed) return;
     onDeleted?.();
-    writeWithUndo(t("common.deleted", { title: name }), () => writer.deleteRow("people", id));
+    deleteWithUndo("people", { id, title: name });
   }
 
   return () =>

@@ -2,7 +2,9 @@ import type { Row } from "@keepdear/api";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
+import { memoizeByInstance } from "../../lib/memoizeByInstance";
 import { useServices } from "../../services/ServicesContext";
+import type { Services } from "../../services/services";
 import type { Account } from "../../session/Account";
 import { useSessionEnd } from "../../session/hooks";
 import { useAccount } from "../../session/SessionContext";
@@ -13,14 +15,14 @@ import { PhotoLibrary, type PhotoParent, type Upload } from "./PhotoLibrary";
 
 export type PhotoSource = { uri: string };
 
-const librariesByAccount = new WeakMap<Account, PhotoLibrary>();
+const getLibrary = memoizeByInstance((services: Services) =>
+  memoizeByInstance((account: Account) => new PhotoLibrary(services, account)),
+);
 
 export function usePhotoLibrary(): PhotoLibrary {
   const services = useServices();
   const account = useAccount();
-  const library = librariesByAccount.get(account) ?? new PhotoLibrary(services, account);
-  librariesByAccount.set(account, library);
-  return library;
+  return getLibrary(services)(account);
 }
 
 /** Runs the upload queue. Photos not yet uploaded outlive a sign-out, as unsent writes do. */

@@ -23,18 +23,20 @@ export function usePhotoPicker(): (options: PickOptions) => MenuAction[] {
   }
 
   return ({ maxCount, onPick }) => {
-    const pickWith = (getImages: () => Promise<LocalImage[]>) => () =>
-      getImages().then(
+    function pickWith(getImages: () => Promise<LocalImage[]>): Promise<unknown> {
+      return getImages().then(
         (pickedImages) => pickedImages.length > 0 && onPick(pickedImages),
         () => showToast({ tone: "danger", message: t("photos.unreadable") }),
       );
+    }
+
     return [
       {
         icon: Images,
         label: t("photos.choose", { count: maxCount }),
-        onPress: pickWith(() => images.pickImages({ maxCount })),
+        onPress: () => pickWith(() => images.pickImages({ maxCount })),
       },
-      { icon: Camera, label: t("photos.take"), onPress: pickWith(takePhoto) },
+      { icon: Camera, label: t("photos.take"), onPress: () => pickWith(takePhoto) },
     ];
   };
 }

@@ -15,6 +15,7 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LinkCard } from "../../components/LinkCard";
+import { useCopyText } from "../../components/useCopyText";
 import { useServices } from "../../services/ServicesContext";
 import { usePreferenceLink } from "./usePreferenceLink";
 
@@ -25,18 +26,13 @@ export function usePreferenceShareSheet(): (person: Row<"people">) => void {
 
 function PreferenceShareSheet({ person: { id, name } }: { person: Row<"people"> }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard, haptics, sharing } = useServices();
+  const { haptics, sharing } = useServices();
   const { closeAndRun } = useCurrentSheet();
   const confirm = useConfirm();
   const showToast = useShowToast();
+  const copyText = useCopyText();
   const { url, isCreationPending, isRevocationPending, createLink, revokeLink } =
     usePreferenceLink(id);
-
-  async function copyLink(text: string): Promise<void> {
-    await clipboard.setText(text);
-    haptics.confirm();
-    showToast({ message: t("preferences.share.copied") });
-  }
 
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await confirm({
@@ -81,7 +77,11 @@ function PreferenceShareSheet({ person: { id, name } }: { person: Row<"people"> 
       {url === null ? (
         <Banner icon={Lock} message={t("preferences.share.privacy")} />
       ) : (
-        <LinkCard url={url} copyLabel={t("preferences.share.copy")} onCopy={() => copyLink(url)} />
+        <LinkCard
+          url={url}
+          copyLabel={t("preferences.share.copy")}
+          onCopy={() => copyText(url, t("preferences.share.copied"))}
+        />
       )}
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useSheet } from "@keepdear/design-system";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import {
   FormSheet,
   FormTextField,
@@ -42,7 +42,7 @@ export function usePreferenceSheet(): (props: PreferenceSheetProps) => void {
 function PreferenceSheet({ personId, kind, preference }: PreferenceSheetProps): ReactElement {
   const { t } = useTranslation();
   const writer = useWriter();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const person = useRow("people", personId);
   const isOwnPerson = useIsOwnRow(person);
   const form = useSchemaForm(SCHEMAS[kind], {
@@ -61,9 +61,7 @@ function PreferenceSheet({ personId, kind, preference }: PreferenceSheetProps): 
   }
 
   function deletePreference(target: Preference): void {
-    writeWithUndo(t("common.deleted", { title: formatPreference(target) }), () =>
-      writer.deleteRow("preferences", target.id),
-    );
+    deleteWithUndo("preferences", { id: target.id, title: formatPreference(target) });
   }
 
   function proposeTitle({ remainingText }: LinkInText): void {

@@ -1,7 +1,6 @@
 import { createShareToken } from "../../lib/shareToken";
 import { useServices } from "../../services/ServicesContext";
-import { useIsOnline } from "../../session/hooks";
-import { useReplica, useRowsBy, useSyncFailure, useWriter } from "../../sync/hooks";
+import { useIsSyncBlocked, useReplica, useRowsBy, useWriter } from "../../sync/hooks";
 
 type PreferenceLink = {
   /** Null while the preferences are not shared. */
@@ -17,15 +16,14 @@ type PreferenceLink = {
 export function usePreferenceLink(personId: string): PreferenceLink {
   const { config, random } = useServices();
   const writer = useWriter();
-  const isOnline = useIsOnline();
-  const syncFailure = useSyncFailure();
+  const isSyncBlocked = useIsSyncBlocked();
   const unsentWrites = useReplica((state) => state.unsentWrites);
   const shares = useRowsBy("preference-shares", "personId", personId);
   // Two offline phones can each create a link, so several may be active.
   const activeShares = shares.filter(({ revoked }) => !revoked);
   const [activeShare] = activeShares;
 
-  const blockedRows = isOnline && syncFailure === null ? [] : unsentWrites.map(({ row }) => row);
+  const blockedRows = isSyncBlocked ? unsentWrites.map(({ row }) => row) : [];
   const hasBlockedWrite = (id: string): boolean => blockedRows.some((row) => row.id === id);
   const hasBlockedCreation = (id: string): boolean =>
     blockedRows.some((row) => row.id === id && row.updatedAt === row.createdAt);

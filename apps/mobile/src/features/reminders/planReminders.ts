@@ -119,7 +119,7 @@ function listTaskCandidates({ tables, userId }: PlanInput): Candidate[] {
     // Outside a couple no task has an assignee, so an unassigned one counts as its owner's.
     const isUsersTask = (task.assigneeId ?? task.ownerId) === userId;
     if (task.done || task.dueDate === null || !isUsersTask) return [];
-    const describe = () => ({
+    const describe: Candidate["describe"] = () => ({
       title: task.title,
       body: i18n.t("reminders.task"),
       path: getTaskPath(task),

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { goBack } from "../../components/BackBar";
-import { emailSchema, FormTextField, useSchemaForm } from "../../forms";
+import { emailSchema, FormEmailField, useSchemaForm } from "../../forms";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { useUser } from "../../session/hooks";
 import { useAccount } from "../../session/SessionContext";
@@ -65,15 +65,11 @@ export function ChangeEmailScreen(): ReactElement {
         onPress: submitEmail,
       }}
     >
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
         label={t("settings.email.label")}
         autoFocus
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
         returnKeyType="send"
         onSubmitEditing={() => submitEmail()}
       />

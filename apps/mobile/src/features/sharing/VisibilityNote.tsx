@@ -1,8 +1,8 @@
-import { Icon, Inline, Stack, Text } from "@keepdear/design-system";
 import Lock from "lucide-react-native/icons/lock";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { IconNote } from "../../components/IconNote";
 import { useSharingPartner, type Visibility } from "./visibility";
 
 type VisibilityNoteProps = { visibility: Visibility; message?: string };
@@ -13,13 +13,9 @@ export function VisibilityNote({ visibility, message }: VisibilityNoteProps): Re
   const partner = useSharingPartner(visibility);
   if (!partner) return null;
   return (
-    <Inline gap="sm">
-      <Icon icon={visibility === "shared" ? Users : Lock} size={16} tone="secondary" />
-      <Stack isFlexible>
-        <Text variant="caption" tone="secondary">
-          {message ?? t(`sharing.follows.${visibility}`, { name: partner.displayName })}
-        </Text>
-      </Stack>
-    </Inline>
+    <IconNote
+      icon={visibility === "shared" ? Users : Lock}
+      message={message ?? t(`sharing.follows.${visibility}`, { name: partner.displayName })}
+    />
   );
 }

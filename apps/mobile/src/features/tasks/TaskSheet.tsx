@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import {
   FormDateField,
   FormSegmentedField,
@@ -43,7 +43,7 @@ export function useTaskSheet(): (props?: TaskSheetProps) => void {
 function TaskSheet({ task, preset = {} }: TaskSheetProps): ReactElement {
   const { t } = useTranslation();
   const writer = useWriter();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const user = useUser();
   const partner = usePartner();
   const initial = task ?? preset;
@@ -66,10 +66,6 @@ function TaskSheet({ task, preset = {} }: TaskSheetProps): ReactElement {
     else writer.createRow("tasks", { ...preset, ...values, ...sharing });
   }
 
-  function deleteTask({ id, title }: Row<"tasks">): void {
-    writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("tasks", id));
-  }
-
   return (
     <FormSheet
       form={form}
@@ -77,7 +73,7 @@ function TaskSheet({ task, preset = {} }: TaskSheetProps): ReactElement {
       isEditing={task !== undefined}
       addAnother={{ focusField: "title", keptFields: ["stageId", "assigneeId", "visibility"] }}
       onSubmit={saveTask}
-      onDelete={task && isOwnTask ? () => deleteTask(task) : undefined}
+      onDelete={task && isOwnTask ? () => deleteWithUndo("tasks", task) : undefined}
     >
       <FormTextField
         control={control}

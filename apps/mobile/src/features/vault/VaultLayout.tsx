@@ -1,11 +1,12 @@
-import { EmptyView, ScrollPage, SkeletonRows, useConfirmDiscard } from "@keepdear/design-system";
-import { Stack, usePreventRemove } from "expo-router";
+import { EmptyView, ScrollPage, SkeletonRows } from "@keepdear/design-system";
+import { Stack } from "expo-router";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BackBar } from "../../components/BackBar";
 import { RouteSheetHost } from "../../components/RouteSheetHost";
+import { useDiscardGuard } from "../../components/useDiscardGuard";
 import { LockedView } from "./lock/LockedView";
 import { useIsUnlocked, useVaultLock } from "./lock/useVaultLock";
 import { useOpenVault } from "./useOpenVault";
@@ -21,13 +22,8 @@ export function VaultLayout(): ReactElement {
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(false);
   if (isUnlocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
-  const confirmDiscard = useConfirmDiscard();
   const [hasDraft, setHasDraft] = useState(false);
-  usePreventRemove(hasDraft, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
-    setHasDraft(false);
-    repeat();
-  });
+  useDiscardGuard(hasDraft, () => setHasDraft(false));
 
   function observeTouch(): boolean {
     lock.recordActivity();

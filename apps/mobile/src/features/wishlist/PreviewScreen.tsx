@@ -1,7 +1,6 @@
 import {
   Button,
   EmptyView,
-  Icon,
   Inline,
   ListPage,
   PageHeading,
@@ -16,6 +15,7 @@ import Gift from "lucide-react-native/icons/gift";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar } from "../../components/BackBar";
+import { IconNote } from "../../components/IconNote";
 import { MissingRowScreen } from "../../components/MissingRowScreen";
 import { getDisplayHost } from "../../lib/links";
 import { joinDetails } from "../../lib/text";
@@ -46,14 +46,7 @@ export function PreviewScreen(): ReactElement {
           }
           title={wishlist.title}
           subtitleAccessory={
-            <Inline gap="sm" isFlexible>
-              <Icon icon={EyeOff} size={16} tone="secondary" />
-              <Stack isFlexible>
-                <Text variant="caption" tone="secondary">
-                  {t("wishlist.preview.note")}
-                </Text>
-              </Stack>
-            </Inline>
+            <IconNote isFlexible icon={EyeOff} message={t("wishlist.preview.note")} />
           }
         />
       }

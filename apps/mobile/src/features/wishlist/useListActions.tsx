@@ -7,10 +7,9 @@ import ListPlus from "lucide-react-native/icons/list-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { findLink } from "../../lib/links";
 import { useServices } from "../../services/ServicesContext";
-import { useWriter } from "../../sync/hooks";
 import { ListNameSheet } from "./ListNameSheet";
 import { ShareSheet } from "./ShareSheet";
 import { WishSheet } from "./WishSheet";
@@ -22,8 +21,7 @@ type ListActions = { addWish(): void; addFromLink(): Promise<void>; openListMenu
 export function useListActions(wishlist: Wishlist | undefined): ListActions {
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const writer = useWriter();
-  const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const openMenu = useActionMenu();
   const openSheet = useSheet();
 
@@ -54,10 +52,7 @@ export function useListActions(wishlist: Wishlist | undefined): ListActions {
         description: list.sharingEnabled ? t("wishlist.lists.deleteHint") : undefined,
         icon: Trash,
         isDestructive: true,
-        onPress: () =>
-          writeWithUndo(t("common.deleted", { title: list.title }), () =>
-            writer.deleteRow("wishlists", list.id),
-          ),
+        onPress: () => deleteWithUndo("wishlists", list),
       },
     ];
   }

@@ -5,6 +5,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
+import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { useUndoableWrite } from "../../components/useUndoableWrite";
 import { getDisplayHost } from "../../lib/links";
 import { joinDetails, truncateText } from "../../lib/text";
@@ -24,6 +25,7 @@ export function useWishMenu(): (wish: Wish) => void {
   const { formatPrice } = useFormatters();
   const writer = useWriter();
   const writeWithUndo = useUndoableWrite();
+  const deleteWithUndo = useDeleteWithUndo();
   const completeRow = useRowCompletion();
   const openMenu = useActionMenu();
   const openSheet = useSheet();
@@ -72,8 +74,7 @@ export function useWishMenu(): (wish: Wish) => void {
           label: t("common.delete"),
           icon: Trash,
           isDestructive: true,
-          onPress: () =>
-            writeWithUndo(t("common.deleted", { title }), () => writer.deleteRow("wish-items", id)),
+          onPress: () => deleteWithUndo("wish-items", wish),
         },
       ],
     });

@@ -1,8 +1,7 @@
-import { useShowToast } from "@keepdear/design-system";
 import { useTranslation } from "react-i18next";
+import { useCopyText } from "../../components/useCopyText";
 import { useServices } from "../../services/ServicesContext";
-import { useIsOnline } from "../../session/hooks";
-import { useReplica, useSyncFailure, useWriter } from "../../sync/hooks";
+import { useIsSyncBlocked, useReplica, useWriter } from "../../sync/hooks";
 import type { Wishlist } from "./wishes";
 
 type WishlistLink = {
@@ -16,11 +15,10 @@ type WishlistLink = {
 
 export function useWishlistLink(wishlist: Wishlist): WishlistLink {
   const { t } = useTranslation();
-  const { clipboard, config, haptics, sharing } = useServices();
+  const { config, sharing } = useServices();
   const writer = useWriter();
-  const showToast = useShowToast();
-  const isOnline = useIsOnline();
-  const syncFailure = useSyncFailure();
+  const copyText = useCopyText();
+  const isSyncBlocked = useIsSyncBlocked();
   const { id, title, shareToken, sharingEnabled, createdAt } = wishlist;
   // A new list's first write also carries the switch, but turns no live link off.
   const isSwitchUnsent = useReplica(({ unsentWrites }) =>
@@ -31,18 +29,14 @@ export function useWishlistLink(wishlist: Wishlist): WishlistLink {
   );
 
   const url = `${config.linkBaseUrl}/w/${shareToken}`;
-  const isPending = isSwitchUnsent && (!isOnline || syncFailure !== null);
+  const isPending = isSwitchUnsent && isSyncBlocked;
   const settledStatus = sharingEnabled ? "on" : "off";
   const pendingStatus = sharingEnabled ? "pendingOn" : "pendingOff";
   return {
     url,
     status: isPending ? pendingStatus : settledStatus,
     setSharing: (isEnabled) => writer.updateRow("wishlists", id, { sharingEnabled: isEnabled }),
-    async copyLink() {
-      await clipboard.setText(url);
-      haptics.confirm();
-      showToast({ message: t("wishlist.share.copied") });
-    },
+    copyLink: () => copyText(url, t("wishlist.share.copied")),
     sendLink: () => sharing.shareLink({ url, message: t("wishlist.share.message", { title }) }),
   };
 }

@@ -1,7 +1,8 @@
 import type { Row } from "@keepdear/api";
-import { Inline, ProgressBar, Stack, spacing, Text } from "@keepdear/design-system";
+import { ProgressBar, Stack, spacing, Text } from "@keepdear/design-system";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Meter } from "../../../components/Meter";
 import { compareText, joinDetails } from "../../../lib/text";
 import { useFormatters } from "../../../lib/useFormatters";
 import { useTable } from "../../../sync/hooks";
@@ -92,23 +93,19 @@ function BudgetBar({ total, budget, currency }: BudgetBarProps): ReactElement {
   const isOver = total > budget;
   const amount = formatMoney(Math.abs(budget - total), currency);
   return (
-    <>
-      <Inline justify="space-between" gap="sm" isWrapping>
-        <Text variant="label">
-          {t("calendar.detail.totalOfBudget", {
-            total: formatMoney(total, currency),
-            budget: formatMoney(budget, currency),
-          })}
-        </Text>
-        <Text variant="labelStrong" tone={isOver ? "danger" : "default"}>
-          {t(isOver ? "calendar.detail.budgetOver" : "calendar.detail.budgetLeft", { amount })}
-        </Text>
-      </Inline>
+    <Meter
+      text={t("calendar.detail.totalOfBudget", {
+        total: formatMoney(total, currency),
+        budget: formatMoney(budget, currency),
+      })}
+      value={t(isOver ? "calendar.detail.budgetOver" : "calendar.detail.budgetLeft", { amount })}
+      tone={isOver ? "danger" : undefined}
+    >
       <ProgressBar
         label={t("calendar.detail.budgetLabel")}
         value={Math.min(total / Math.max(budget, 1), 1)}
         tone={isOver ? "danger" : "accent"}
       />
-    </>
+    </Meter>
   );
 }

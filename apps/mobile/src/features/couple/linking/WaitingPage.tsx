@@ -7,7 +7,6 @@ import {
   spacing,
   Text,
   useConfirm,
-  useShowToast,
 } from "@keepdear/design-system";
 import { useMutation } from "@tanstack/react-query";
 import Copy from "lucide-react-native/icons/copy";
@@ -16,7 +15,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BackBar } from "../../../components/BackBar";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
+import { useCopyText } from "../../../components/useCopyText";
+import { useShowError } from "../../../components/useShowError";
 import { useTimestampFormatters } from "../../../lib/useTimestampFormatters";
 import { useToday } from "../../../lib/useToday";
 import { useServices } from "../../../services/ServicesContext";
@@ -27,18 +27,12 @@ import { useCodeSheet } from "./CodeSheet";
 
 export function WaitingPage({ invite }: { invite: Schemas["Invite"] }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard, haptics, sharing } = useServices();
+  const { sharing } = useServices();
   const { getLocalDate, formatTime } = useTimestampFormatters();
-  const showToast = useShowToast();
+  const copyText = useCopyText();
   const openCodeSheet = useCodeSheet();
   const { inviteCode: code, inviteUrl: url, inviteExpiresAt: expiresAt } = invite;
   const expiryDay = getLocalDate(expiresAt) > useToday() ? "expiresTomorrow" : "expiresToday";
-
-  async function copyCode(): Promise<void> {
-    await clipboard.setText(code);
-    haptics.confirm();
-    showToast({ message: t("couple.waiting.copied") });
-  }
 
   return (
     <ScrollPage
@@ -77,7 +71,12 @@ export function WaitingPage({ invite }: { invite: Schemas["Invite"] }): ReactEle
             sharing.shareLink({ url, message: t("couple.waiting.shareMessage", { code }) })
           }
         />
-        <Button variant="outline" icon={Copy} label={t("couple.waiting.copy")} onPress={copyCode} />
+        <Button
+          variant="outline"
+          icon={Copy}
+          label={t("couple.waiting.copy")}
+          onPress={() => copyText(code, t("couple.waiting.copied"))}
+        />
       </Stack>
       <Stack>
         <Button variant="text" label={t("couple.waiting.enterCode")} onPress={openCodeSheet} />
@@ -91,7 +90,7 @@ function WithdrawButton(): ReactElement {
   const { t } = useTranslation();
   const { api, profile } = useAccount();
   const confirm = useConfirm();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const withdrawal = useMutation({
     async mutationFn() {
       const isConfirmed = await confirm({
@@ -106,7 +105,7 @@ function WithdrawButton(): ReactElement {
       if (!couple.partner) await api.request("delete", "/v1/couple", {});
       profile.setCouple(couple.partner ? couple : null);
     },
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: "danger" }),
+    onError: showError,
   });
   return (
     <Button

@@ -1,13 +1,12 @@
 import type { Row } from "@keepdear/api";
 import { useMemo } from "react";
+import { compareDueDates } from "../../../lib/calendarDate";
 import { useToday } from "../../../lib/useToday";
 import { useRows, useTable } from "../../../sync/hooks";
 import { useDateEventSheet } from "../../calendar/DateEventSheet";
 import { listUpcomingOccurrences, type Occurrence } from "../../calendar/occurrences";
 import { useOpenTasks } from "../../home/useOpenTasks";
 import { useTaskSheet } from "../../tasks";
-
-const UNDATED_SORT_KEY = "9999-99-99";
 
 export function useSharedOccurrences(): Occurrence[] {
   const events = useRows("date-events");
@@ -21,12 +20,12 @@ export function useSharedOccurrences(): Occurrence[] {
 /** The open tasks that both partners see, earliest due first. A goal's task needs an assignee. */
 export function useSharedTasks(): Row<"tasks">[] {
   const goals = useTable("goals");
-  const getSortKey = ({ dueDate }: Row<"tasks">): string => dueDate ?? UNDATED_SORT_KEY;
+
   return useOpenTasks()
     .filter(({ goalId, assigneeId, visibility }) =>
       goalId ? assigneeId && goals.get(goalId)?.visibility === "shared" : visibility === "shared",
     )
-    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+    .sort((first, second) => compareDueDates(first.dueDate, second.dueDate));
 }
 
 export function useAddSharedDate(): () => void {
