@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { Dimensions, Platform } from "react-native";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
@@ -20,3 +21,9 @@ const logWarning = console.warn;
 console.warn = (message, ...rest) => {
   if (!GLUESTACK_DEPRECATION.test(String(message))) logWarning(message, ...rest);
 };
+
+// React Native's mock reports a font scale of 2. Android keeps it, so both layouts are tested.
+if (Platform.OS === "ios") {
+  const metrics = { ...Dimensions.get("window"), fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
+}

@@ -1,4 +1,4 @@
-import type { Locator } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { expect, test } from "../../support/playwright/fixtures";
 
 /** Longer than the delay after which a held stage follows the pointer. */
@@ -8,6 +8,18 @@ async function measureBox(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not visible`);
   return box;
+}
+
+/** Drags a finger 200 points to the left. A mouse would start the browser's own image drag. */
+async function swipeLeft(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 10; step += 1) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: [{ x: 300 - 20 * step, y: 420 }],
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 test("dragging a stage reorders it", async ({ page, openApp }) => {
@@ -32,6 +44,8 @@ test("dragging a stage reorders it", async ({ page, openApp }) => {
 });
 
 test.describe("the photo viewer", () => {
+  test.use({ hasTouch: true });
+
   test.beforeEach(async ({ page, openApp }) => {
     await openApp({ scenario: "sample", path: "/memories" });
     await page.getByRole("button", { name: /^Lunch by the harbour/ }).click();
@@ -55,9 +69,7 @@ test.describe("the photo viewer", () => {
     await photo.dblclick({ delay: 40 });
     await expect.poll(async () => (await measureBox(photo)).width).toBeCloseTo(2.5 * width);
     const { x } = await measureBox(photo);
-    await page.mouse.down();
-    await page.mouse.move(40, 420, { steps: 10 });
-    await page.mouse.up();
+    await swipeLeft(page);
 
     await expect.poll(async () => (await measureBox(photo)).x).toBeLessThan(x - 50);
     await expect(page.getByText("3 of 8")).toBeVisible();

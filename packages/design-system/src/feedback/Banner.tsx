@@ -61,7 +61,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   inset: { paddingHorizontal: spacing.md, borderRadius: radii.md },
-  fullWidth: { marginBottom: spacing.sm, paddingHorizontal: sizes.gutter },
+  // Translucent, so that it leaves no opaque band across a header gradient.
+  fullWidth: {
+    marginBottom: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    backgroundColor: colors.pressed,
+  },
   message: { flex: 1, paddingVertical: spacing.md },
   // Wraps the action under the message.
   wideMessage: { minWidth: "80%" },

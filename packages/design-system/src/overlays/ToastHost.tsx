@@ -8,10 +8,12 @@ import {
   useState,
 } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { sizes } from "../theme/metrics";
 import { useRequiredContext } from "../useRequiredContext";
 import { type ToastContent, ToastView } from "./ToastView";
 
 const DEFAULT_DURATION_MS = 5000;
+const TAB_PAGE_CLEARANCE = sizes.tabBar + sizes.gutter + sizes.floatingButton;
 
 interface Toast extends ToastContent {
   durationMs?: number;
@@ -21,6 +23,8 @@ interface ToastController {
   showToast: (toast: Toast) => void;
   /** Keeps toasts at the top of the screen until the returned function is called. */
   requestTopPosition: () => () => void;
+  /** Sets the bottom clearance until the returned function is called. The last request wins. */
+  requestClearance: (height: number) => () => void;
 }
 
 const ToastContext = createContext<ToastController | null>(null);
@@ -29,6 +33,7 @@ const ToastContext = createContext<ToastController | null>(null);
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
   const [topRequestCount, setTopRequestCount] = useState(0);
+  const [clearanceRequests, setClearanceRequests] = useState<{ height: number }[]>([]);
   const lastId = useRef(0);
 
   const controller = useMemo<ToastController>(
@@ -41,6 +46,12 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
       requestTopPosition() {
         setTopRequestCount((count) => count + 1);
         return () => setTopRequestCount((count) => count - 1);
+      },
+      requestClearance(height) {
+        const request = { height };
+        setClearanceRequests((requests) => [...requests, request]);
+        return () =>
+          setClearanceRequests((requests) => requests.filter((other) => other !== request));
       },
     }),
     [],
@@ -61,6 +72,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
             key={toast.id}
             content={toast}
             isAtTop={topRequestCount > 0}
+            clearance={clearanceRequests.at(-1)?.height ?? TAB_PAGE_CLEARANCE}
             onDismiss={() => setToast(null)}
           />
         )}
@@ -77,6 +89,15 @@ export function useShowToast(): (toast: Toast) => void {
 export function useToastAtTop(isActive: boolean): void {
   const { requestTopPosition } = useRequiredContext(ToastContext, "DesignSystemProvider");
   useEffect(() => (isActive ? requestTopPosition() : undefined), [isActive, requestTopPosition]);
+}
+
+/** Keeps toasts `height` above the bottom safe area. Null keeps the clearance of a tab's page. */
+export function useToastClearance(height: number | null): void {
+  const { requestClearance } = useRequiredContext(ToastContext, "DesignSystemProvider");
+  useEffect(
+    () => (height === null ? undefined : requestClearance(height)),
+    [height, requestClearance],
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

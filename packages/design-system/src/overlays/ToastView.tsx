@@ -10,8 +10,6 @@ import { Text } from "../primitives/Text";
 import { durationsMs, radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 
-const BOTTOM_CLEARANCE = sizes.tabBar + sizes.gutter + sizes.floatingButton + spacing.md;
-
 export interface ToastContent {
   message: string;
   tone?: "default" | "danger";
@@ -23,10 +21,17 @@ export interface ToastContent {
 interface ToastViewProps {
   content: ToastContent;
   isAtTop: boolean;
+  /** The height of the controls above the bottom safe area. */
+  clearance: number;
   onDismiss: () => void;
 }
 
-export function ToastView({ content, isAtTop, onDismiss }: ToastViewProps): ReactElement {
+export function ToastView({
+  content,
+  isAtTop,
+  clearance,
+  onDismiss,
+}: ToastViewProps): ReactElement {
   const styles = useStyles();
   const labels = useLabels();
   const insets = useSafeAreaInsets();
@@ -47,7 +52,7 @@ export function ToastView({ content, isAtTop, onDismiss }: ToastViewProps): Reac
   const position =
     isAtTop || isKeyboardVisible
       ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+      : { bottom: insets.bottom + clearance + spacing.md };
   return (
     // Over a sheet only the action takes touches, so that the sheet's close button stays usable.
     <Animated.View

@@ -3,10 +3,13 @@ import { createContext, type ReactElement, type ReactNode, useState } from "reac
 import { Animated, type ScrollViewProps, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useToastClearance } from "../overlays/ToastHost";
 import { sizes, spacing } from "../theme/metrics";
 import { createThemedStyles, useTheme } from "../theme/theme";
 import { FloatingAddButton, type FloatingAddButtonProps } from "./FloatingAddButton";
 
+/** The add button with its margin, or a footer of one button. */
+const BOTTOM_CONTROL_HEIGHT = sizes.gutter + sizes.floatingButton;
 const GRADIENT_HEIGHT = 170;
 const HEADING_SCROLL_OFFSET = 96;
 
@@ -56,6 +59,8 @@ export function PageFrame({
   const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
   const bottomInset = isTabRoot ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  const controlCount = [addButton, footer].filter(Boolean).length;
+  useToastClearance(isTabRoot ? null : controlCount * BOTTOM_CONTROL_HEIGHT);
 
   const interpolateScroll = (outputRange: number[], endOffset: number) =>
     scrollOffset.interpolate({ inputRange: [0, endOffset], outputRange, extrapolate: "clamp" });

@@ -100,3 +100,20 @@ test.each([
 
   expect(screen.queryAllByRole("button", { name: "Chat" })).toHaveLength(expectedCount);
 });
+
+test("an account with one date is offered only the steps that it has not taken", async () => {
+  await renderApp({
+    seed({ seeder }) {
+      seeder.addRow("date-events", {
+        title: "Midsummer",
+        type: "tradition",
+        date: "2027-06-21",
+        repeatsYearly: true,
+      });
+      seeder.addRow("gift-ideas", { title: "Pasta machine" });
+    },
+  });
+
+  expect(await screen.findByText("Start your wishlist")).toBeOnTheScreen();
+  expect(screen.queryByText("Note a gift idea")).not.toBeOnTheScreen();
+});

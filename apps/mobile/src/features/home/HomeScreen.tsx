@@ -33,6 +33,7 @@ import { usePersonSheet } from "../people/PersonSheet";
 import { TaskRow } from "../tasks";
 import { groupHomeTasks } from "./homeTasks";
 import { NextDateCard } from "./NextDateCard";
+import { NextSteps } from "./NextSteps";
 import { useAddMenu } from "./useAddMenu";
 import { useOpenTasks } from "./useOpenTasks";
 
@@ -87,6 +88,7 @@ export function HomeScreen(): ReactElement {
           <PromiseRow promise={item} showsPerson />
         )
       }
+      listFooter={!isEmpty && events.length < DATE_COUNT && <NextSteps />}
       empty={isEmpty && <EmptyHome />}
     />
   );

@@ -114,7 +114,13 @@ function FullPhoto({ photo, label, onZoomChange }: FullPhotoProps): ReactElement
   const source = usePhotoSource(photo, "full") ?? thumbnail;
   if (source)
     return (
-      <ZoomableImage source={source} alt={label} cachePolicy="memory" onZoomChange={onZoomChange} />
+      <ZoomableImage
+        source={source}
+        accessible
+        accessibilityLabel={label}
+        cachePolicy="memory"
+        onZoomChange={onZoomChange}
+      />
     );
   if (isOnline && photo.uploaded) return <DelayedSpinner />;
   return (

@@ -17,6 +17,12 @@ export const home = {
     addPerson: "Add a person",
     importContacts: "Import birthdays from contacts",
   },
+  nextSteps: {
+    label: "Next steps",
+    contacts: { title: "Bring in more birthdays", message: "Pick them from your contacts" },
+    ideas: { title: "Note a gift idea", message: "It will be here when the day gets close" },
+    wishlist: { title: "Start your wishlist", message: "Share it with one link" },
+  },
   add: {
     date: "Date",
     person: "Person",

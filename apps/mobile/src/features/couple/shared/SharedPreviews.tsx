@@ -53,7 +53,7 @@ function Preview<Item>(props: PreviewProps<Item>): ReactElement {
         }}
       />
       {items.length === 0 && (
-        <Text variant="label" tone="secondary">
+        <Text variant="caption" tone="secondary">
           {t(`couple.${section}.emptyMessage`)}
         </Text>
       )}
