@@ -11,6 +11,8 @@
   {% let assets = crate::pages::assets::get_base_path() %}
   <link rel="stylesheet" href="{{ assets }}/styles.css">
   <link rel="preload" href="{{ assets }}/fraunces-600.woff2" as="font" type="font/woff2" crossorigin>
+  {#- Painting a half-parsed row would shift its icons and buttons when the rest arrives. #}
+  <link rel="expect" href="#page-footer" blocking="render">
   <link rel="icon" href="{{ assets }}/icon.png" type="image/png">
   <script type="module" src="{{ assets }}/main.js"></script>
   {% block link_preview %}{% endblock %}
@@ -21,7 +23,7 @@
   <div class="offline-banner" role="status">
     <p class="notice offline-notice">{{ ui::icon("wifi-off") }}You’re offline. This page may be out of date.</p>
   </div>
-  <footer>Made with <strong>Keepdear</strong></footer>
+  <footer id="page-footer">Made with <strong>Keepdear</strong></footer>
   {% block dialog %}{% endblock %}
 </body>
 </html>
