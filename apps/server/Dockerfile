@@ -15,5 +15,7 @@ COPY --from=build /usr/local/bin/keepdear-server /usr/local/bin/
 # A volume mounted here for STORAGE_URL=file:///var/lib/keepdear inherits this owner.
 COPY --from=build --chown=nonroot:nonroot /photos /var/lib/keepdear
 ENV BIND_ADDRESS=0.0.0.0:8080
+# Otherwise glibc keeps the freed buffers of photos and exports, once for each thread.
+ENV MALLOC_MMAP_THRESHOLD_=131072 MALLOC_ARENA_MAX=4
 EXPOSE 8080
 ENTRYPOINT ["/usr/local/bin/keepdear-server"]
