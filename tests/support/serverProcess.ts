@@ -26,7 +26,8 @@ export async function startServerProcess(
   environment: Record<string, string>,
   profile: "debug" | "release" = "debug",
 ): Promise<ServerProcess> {
-  const child = spawn(getBinaryPath(binary, profile), { env: environment });
+  // Expo's types make `NODE_ENV` a required variable.
+  const child = spawn(getBinaryPath(binary, profile), { env: environment as NodeJS.ProcessEnv });
   const exit = once(child, "close");
   let output = "";
   for (const stream of [child.stdout, child.stderr]) {
