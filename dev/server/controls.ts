@@ -30,11 +30,8 @@ export type StateControls = {
   /** Given a `plan`, `payerId` also buys it. */
   linkCouple(payerId: string, partnerId: string, plan?: Schemas["Plan"]): void;
   unlinkCouple(userId: string): void;
-  grantPlan(payerId: string, plan: Schemas["Plan"]): void;
   /** With false, the server acts as one without a receipt verifier. */
   setPurchasesAvailable(areAvailable: boolean): void;
-  expirePlans(): void;
-  expireInvites(): void;
   /** Appends to the chat, oldest first, and delivers to open sockets. */
   seedMessages(messages: { senderId: string; body: string; sentAt?: string }[]): void;
   /** While offline, every request and connection fails, and open sockets are closed. */
@@ -73,15 +70,8 @@ export function createStateControls(state: ServerState): StateControls {
       if (plan) addPurchase(state, payerId, plan);
     },
     unlinkCouple: (userId) => unlinkCouple(state, userId),
-    grantPlan: (payerId, plan) => addPurchase(state, payerId, plan),
     setPurchasesAvailable(areAvailable) {
       state.arePurchasesAvailable = areAvailable;
-    },
-    expirePlans() {
-      for (const purchase of state.purchases.values()) purchase.expiresAt = state.getTime();
-    },
-    expireInvites() {
-      for (const invite of state.invites.values()) invite.expiresAt = state.getTime();
     },
     seedMessages(messages) {
       for (const { senderId, body, sentAt = state.getTimestamp() } of messages) {

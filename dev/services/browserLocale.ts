@@ -7,13 +7,9 @@ const SUNDAY_FIRST_REGIONS = ["BR", "CA", "IN", "JP", "MX", "US"];
 export function readBrowserLocale(): LocaleSettings {
   const { locale: languageTag } = new Intl.NumberFormat().resolvedOptions();
   const regionCode = new Intl.Locale(languageTag).maximize().region ?? "";
-  const parts = new Intl.NumberFormat(languageTag).formatToParts(1_000_000.5);
   return {
     languageTag,
-    regionCode,
     currencyCode: CURRENCIES_BY_REGION[regionCode] ?? "EUR",
-    decimalSeparator: parts.find(({ type }) => type === "decimal")?.value ?? ".",
-    groupingSeparator: parts.find(({ type }) => type === "group")?.value ?? ",",
     firstWeekday: SUNDAY_FIRST_REGIONS.includes(regionCode) ? 0 : 1,
   };
 }

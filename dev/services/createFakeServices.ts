@@ -15,22 +15,18 @@ import { createFakeDocuments, type FakeDocuments } from "./fakeDocuments";
 import { createFakeFiles, type FakeFiles, type FileBackend } from "./fakeFiles";
 import { createFakeImages, type FakeImages } from "./fakeImages";
 import { createFakeLifecycle, type FakeLifecycle } from "./fakeLifecycle";
-import { createFakeLocale, type FakeLocale } from "./fakeLocale";
+import { createFakeLocale } from "./fakeLocale";
 import { createFakeNetwork, type FakeNetwork, routeThroughNetwork } from "./fakeNetwork";
 import {
   createFakeAppearance,
   createFakeBrowser,
   createFakeClipboard,
-  createFakeHaptics,
   createFakeScreenPrivacy,
   createFakeSharing,
-  createFakeSplash,
   type FakeAppearance,
   type FakeBrowser,
-  type FakeHaptics,
   type FakeScreenPrivacy,
   type FakeSharing,
-  type FakeSplash,
 } from "./fakeOutputs";
 import { createFakePageDownloader, type FakePageDownloader } from "./fakePageDownloader";
 import { createFakePush, type FakePush } from "./fakePush";
@@ -48,10 +44,8 @@ export type FakeServices = Services & {
   contacts: FakeContacts;
   documents: FakeDocuments;
   files: FakeFiles;
-  haptics: FakeHaptics;
   images: FakeImages;
   lifecycle: FakeLifecycle;
-  locale: FakeLocale;
   network: FakeNetwork;
   pageDownloader: FakePageDownloader;
   push: FakePush;
@@ -59,7 +53,6 @@ export type FakeServices = Services & {
   secureStorage: FakeStorage;
   shareIntent: FakeShareIntent;
   sharing: FakeSharing;
-  splash: FakeSplash;
   storage: FakeStorage;
 };
 
@@ -74,6 +67,7 @@ export type FakeServicesOptions = {
   storage?: FakeStorage;
   secureStorage?: FakeStorage;
   fileBackend?: FileBackend;
+  cipher?: Services["cipher"];
 };
 
 const DEFAULT_CONFIG: AppConfig = {
@@ -92,7 +86,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     billing: createFakeBilling(webRandom),
     biometrics: createFakeBiometrics(),
     browser: createFakeBrowser(),
-    cipher: webCipher,
+    cipher: options.cipher ?? webCipher,
     clipboard: createFakeClipboard(),
     clock,
     config: options.config ?? DEFAULT_CONFIG,
@@ -100,7 +94,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     datePicker: FakeDatePicker,
     documents: createFakeDocuments(files),
     files,
-    haptics: createFakeHaptics(),
+    haptics: { confirm() {} },
     images: createFakeImages(files),
     lifecycle: createFakeLifecycle(),
     locale: createFakeLocale(options.locale),
@@ -113,7 +107,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     secureStorage: options.secureStorage ?? createFakeStorage(),
     shareIntent: createFakeShareIntent(),
     sharing: createFakeSharing(files),
-    splash: createFakeSplash(),
+    splash: { hide() {} },
     storage: options.storage ?? createFakeStorage(),
     transport,
   };

@@ -8,18 +8,15 @@ export type FakeBilling = BillingService & {
   setOutcome(outcome: BillingOutcome): void;
   /** Delays every call to the store. */
   setDelay(delayMs: number): void;
-  /** An empty list makes purchases unavailable. */
-  setOffers(offers: Offer[]): void;
 };
 
-const DEFAULT_OFFERS: Offer[] = [
+const OFFERS: Offer[] = [
   { id: "monthly", plan: "monthly", price: 399, currency: "EUR" },
   { id: "yearly", plan: "yearly", price: 2999, currency: "EUR" },
   { id: "lifetime", plan: "lifetime", price: 7999, currency: "EUR" },
 ];
 
 export function createFakeBilling(random: RandomService): FakeBilling {
-  let offers = DEFAULT_OFFERS;
   let outcome: BillingOutcome = "succeed";
   let delayMs = 0;
   let lastPurchase: Purchase | null = null;
@@ -36,10 +33,10 @@ export function createFakeBilling(random: RandomService): FakeBilling {
   return {
     async getOffers() {
       await waitForStore();
-      return offers;
+      return OFFERS;
     },
     async purchase(id) {
-      const plan = offers.find((offer) => offer.id === id)?.plan;
+      const plan = OFFERS.find((offer) => offer.id === id)?.plan;
       if (!plan) throw new Error(`Unknown offer id: ${id}`);
       await startTransaction();
       if (outcome === "cancel") return { status: "cancelled" };
@@ -59,9 +56,6 @@ export function createFakeBilling(random: RandomService): FakeBilling {
     },
     setDelay(value) {
       delayMs = value;
-    },
-    setOffers(value) {
-      offers = value;
     },
   };
 }

@@ -12,7 +12,6 @@ export type FileBackend = {
 };
 
 export type FakeFiles = FileService & {
-  backend: FileBackend;
   /** Makes every write reject, as on a full disk, until it is called with false. */
   failWrites(shouldFail?: boolean): void;
   listAllUris(): Promise<string[]>;
@@ -79,7 +78,6 @@ export function createFakeFiles(transport: Transport, backend: FileBackend = new
       await writeBytes(destinationUri, bytes);
     },
     clearTemporaryFiles: () => remove(getUri("temporary", "")),
-    backend,
     failWrites(shouldFail = true) {
       shouldFailWrites = shouldFail;
     },

@@ -3,10 +3,8 @@ import type { AppearanceService } from "@keepdear/mobile/src/services/appearance
 import type { BrowserService } from "@keepdear/mobile/src/services/browser";
 import type { ClipboardService } from "@keepdear/mobile/src/services/clipboard";
 import type { FileService } from "@keepdear/mobile/src/services/files";
-import type { HapticsService } from "@keepdear/mobile/src/services/haptics";
 import type { ScreenPrivacyService } from "@keepdear/mobile/src/services/screenPrivacy";
 import type { SharedFile, SharedLink, SharingService } from "@keepdear/mobile/src/services/sharing";
-import type { SplashService } from "@keepdear/mobile/src/services/splash";
 
 export type FakeAppearance = AppearanceService & { theme: string };
 
@@ -46,18 +44,6 @@ export function createFakeClipboard(): ClipboardService {
   };
 }
 
-export type FakeHaptics = HapticsService & { confirmCount: number };
-
-export function createFakeHaptics(): FakeHaptics {
-  const haptics: FakeHaptics = {
-    confirmCount: 0,
-    confirm() {
-      haptics.confirmCount += 1;
-    },
-  };
-  return haptics;
-}
-
 export type FakeScreenPrivacy = ScreenPrivacyService & { isEnabled: boolean };
 
 export function createFakeScreenPrivacy(): FakeScreenPrivacy {
@@ -90,16 +76,4 @@ export function createFakeSharing(files: FileService): FakeSharing {
     },
   };
   return sharing;
-}
-
-export type FakeSplash = SplashService & { isHidden: boolean };
-
-export function createFakeSplash(): FakeSplash {
-  const splash: FakeSplash = {
-    isHidden: false,
-    hide() {
-      splash.isHidden = true;
-    },
-  };
-  return splash;
 }

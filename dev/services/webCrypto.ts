@@ -3,7 +3,7 @@ import type { RandomService } from "@keepdear/mobile/src/services/random";
 import { decodeBase64, encodeBase64 } from "./base64";
 
 const KEY_BYTE_COUNT = 32;
-const NONCE_BYTE_COUNT = 12;
+export const NONCE_BYTE_COUNT = 12;
 
 function getRandomBytes(count: number): Uint8Array<ArrayBuffer> {
   return crypto.getRandomValues(new Uint8Array(count));

@@ -10,6 +10,7 @@ import {
   type FakeServices,
   type FakeServicesOptions,
 } from "../services/createFakeServices";
+import { nodeCipher } from "./nodeCipher";
 
 const ROUTES_DIRECTORY = path.join(__dirname, "../../apps/mobile/src/app");
 
@@ -38,6 +39,7 @@ export async function renderApp<Seeded = undefined>(
   const server = createMemoryServer({ clock: { getNow: () => services.clock.getNow() } });
   const services: FakeServices = createFakeServices({
     transport: server.transport,
+    cipher: nodeCipher,
     now: DEFAULT_NOW,
     timeZone: "Europe/London",
     ...deviceOptions,

@@ -1,7 +1,7 @@
 import { networkTransport } from "@keepdear/api";
 import { Button, useSheet } from "@keepdear/design-system";
 import { createFakeServices } from "@keepdear/dev/services/createFakeServices";
-import { fillField, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
+import { fillField, pickDate, pressControl, setSwitch } from "@keepdear/dev/testing/interactions";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { z } from "zod";
 import { ServicesProvider } from "../services/ServicesContext";
@@ -90,14 +90,16 @@ async function submitAndGetValues(onSubmit: jest.Mock) {
 
 const LAMP = { title: "Lamp", price: 4590 };
 
-it("shows an error beside an invalid field and submits nothing", async () => {
+beforeEach(() => jest.useFakeTimers());
+
+test("shows an error beside an invalid field and submits nothing", async () => {
   const { onSubmit } = await openForm();
   await pressControl("Save");
   expect(await screen.findByText("Fill this in to continue.")).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
-it("shows a stored price in the locale's notation and saves it unchanged", async () => {
+test("shows a stored price in the locale's notation and saves it unchanged", async () => {
   const { onSubmit } = await openForm(LAMP);
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("45,90");
   await fireEvent(screen.getByLabelText("Price"), "focus");
@@ -106,7 +108,7 @@ it("shows a stored price in the locale's notation and saves it unchanged", async
   expect(values.price).toEqual({ amount: 4590, currency: "EUR" });
 });
 
-it("reports only the edited fields as changes", async () => {
+test("reports only the edited fields as changes", async () => {
   const { onSubmit } = await openForm(LAMP);
   await fillField("Price", "50");
   await fillField("Price", "45,90");
@@ -114,21 +116,21 @@ it("reports only the edited fields as changes", async () => {
   expect((await submitAndGetValues(onSubmit)).changes).toEqual({ title: "Desk lamp" });
 });
 
-it("closes an unchanged form without submitting it", async () => {
+test("closes an unchanged form without submitting it", async () => {
   const { onSubmit } = await openForm(LAMP);
   await pressControl("Save");
   expect(await screen.findByRole("button", { name: "Open" })).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
-it("asks before discarding typed text", async () => {
+test("asks before discarding typed text", async () => {
   await openForm();
   await fillField("Title", "Lamp");
   await pressControl("Close");
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
-it("keeps the text when saving fails", async () => {
+test("keeps the text when saving fails", async () => {
   const { onSubmit } = await openForm();
   onSubmit.mockRejectedValue(new Error("Storage is full"));
   await fillField("Title", "Lamp");
@@ -137,50 +139,50 @@ it("keeps the text when saving fails", async () => {
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Lamp");
 });
 
-it("clears all but the kept fields for another entry", async () => {
+test("clears all but the kept fields for another entry", async () => {
   await openForm();
   await fillField("Title", "Lamp");
-  await fireEvent.press(screen.getByRole("tab", { name: "Large" }));
+  await pressControl("Large", "tab");
   await pressControl("Save and add another");
   await waitFor(() => expect(screen.getByLabelText("Title")).toHaveDisplayValue(""));
   expect(screen.getByRole("tab", { name: "Large" })).toBeSelected();
 });
 
-it("starts the next amount in the currency that was last used", async () => {
+test("starts the next amount in the currency that was last used", async () => {
   await openForm();
   await fillField("Title", "Lamp");
   await fillField("Price", "20");
   await pressControl("Currency, EUR");
   await fillField("Search all currencies", "zloty");
-  await fireEvent.press(screen.getByRole("radio", { name: /PLN/ }));
+  await pressControl(/PLN/, "radio");
   await pressControl("Save and add another");
   await waitFor(() => expect(screen.getByLabelText("Price")).toHaveDisplayValue(""));
   expect(screen.getByRole("button", { name: "Currency, PLN" })).toBeOnTheScreen();
 });
 
-it("pastes only the link of the clipboard's text", async () => {
+test("pastes only the link of the clipboard's text", async () => {
   const { services } = await openForm();
   await services.clipboard.setText("Look at this https://shop.example/lamp?size=m");
   await pressControl("Paste link");
   expect(await screen.findByDisplayValue("https://shop.example/lamp?size=m")).toBeOnTheScreen();
 });
 
-it("stores a date without its year in the placeholder year", async () => {
+test("stores a date without its year in the placeholder year", async () => {
   const { onSubmit } = await openForm(LAMP);
   await setSwitch("I don't know the year", true);
   const { changes } = await submitAndGetValues(onSubmit);
   expect(changes).toEqual({ day: { date: "2000-01-19", yearKnown: false } });
 });
 
-it("clears an optional date", async () => {
+test("clears an optional date", async () => {
   const { onSubmit } = await openForm(LAMP);
   await pressControl("Clear, Day");
   expect((await submitAndGetValues(onSubmit)).values.day.date).toBeNull();
 });
 
-it("takes the date from the picker", async () => {
+test("takes the date from the picker", async () => {
   const { onSubmit } = await openForm(LAMP);
   await pressControl(/^Day, /);
-  await fireEvent.changeText(screen.getByTestId("date-picker"), "2027-03-08");
+  await pickDate("2027-03-08");
   expect((await submitAndGetValues(onSubmit)).values.day.date).toBe("2027-03-08");
 });

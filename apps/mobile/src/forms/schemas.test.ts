@@ -20,7 +20,7 @@ function createMoneyInput(text: string) {
   return { text, currency: "EUR", locale: "de-DE" };
 }
 
-it.each([
+test.each([
   ["a title", titleSchema, "  Lamp ", "Lamp"],
   ["a title of 200 emoji", titleSchema, "🎁".repeat(200), "🎁".repeat(200)],
   ["an email", emailSchema, " Sam@Example.com ", "sam@example.com"],
@@ -39,7 +39,7 @@ it.each([
   expect(schema.parse(input)).toEqual(expected);
 });
 
-it.each([
+test.each([
   ["a blank title", titleSchema, "  ", "Fill this in to continue."],
   ["a long title", titleSchema, "x".repeat(201), "Use 200 characters or fewer."],
   ["a long note", noteSchema, "x".repeat(5001), "Use 5,000 characters or fewer."],

@@ -17,7 +17,7 @@ const PROPERTY_OPTIONS = { seed: 20270119, numRuns: 200 };
 const dates = fc.nat(80_000).map((dayCount) => addDays("1900-01-01", dayCount));
 
 describe("calendar date arithmetic", () => {
-  it("counts the days that were added", () => {
+  test("counts the days that were added", () => {
     fc.assert(
       fc.property(dates, fc.integer({ min: -5000, max: 5000 }), (date, dayCount) => {
         expect(countDaysBetween(date, addDays(date, dayCount))).toBe(dayCount);
@@ -26,7 +26,7 @@ describe("calendar date arithmetic", () => {
     );
   });
 
-  it("rebuilds any date from its parts", () => {
+  test("rebuilds any date from its parts", () => {
     fc.assert(
       fc.property(dates, (date) => {
         expect(createDate(getDateParts(date))).toBe(date);
@@ -35,25 +35,25 @@ describe("calendar date arithmetic", () => {
     );
   });
 
-  it("moves 29 February to 28 February in a common year", () => {
+  test("moves 29 February to 28 February in a common year", () => {
     expect(setYear("2000-02-29", 2027)).toBe("2027-02-28");
   });
 
-  it("ends an added month on its last day", () => {
+  test("ends an added month on its last day", () => {
     expect(addMonths("2027-01-31", 1)).toBe("2027-02-28");
   });
 
-  it("numbers the weekdays from Sunday", () => {
+  test("numbers the weekdays from Sunday", () => {
     expect(getWeekday("2027-01-10")).toBe(0);
   });
 
-  it.each(["2027-02-29", "2027-1-9", "19 January", ""])("rejects %j as a date", (text) => {
+  test.each(["2027-02-29", "2027-1-9", "19 January", ""])("rejects %j as a date", (text) => {
     expect(isCalendarDate(text)).toBe(false);
   });
 });
 
 describe("getDateInTimeZone", () => {
-  it.each([
+  test.each([
     ["Pacific/Pago_Pago", "2027-07-11"],
     ["Europe/London", "2027-07-12"],
     ["Pacific/Kiritimati", "2027-07-13"],
@@ -65,7 +65,7 @@ describe("getDateInTimeZone", () => {
 describe("getWallClockMs", () => {
   afterEach(() => jest.restoreAllMocks());
 
-  it.each([
+  test.each([
     ["7/12/2027, 12:30\u202fAM", "2027-07-12T00:30Z"],
     ["7/12/2027, 12:30 PM", "2027-07-12T12:30Z"],
     ["7/12/2027, 9:05 PM", "2027-07-12T21:05Z"],
@@ -79,7 +79,7 @@ describe("getWallClockMs", () => {
 });
 
 describe("formatCalendarDate", () => {
-  it.each([
+  test.each([
     ["dayMonth", "en-GB", "19 January"],
     ["dayMonth", "en-US", "January 19"],
     ["dayMonthYear", "de-DE", "19. Januar 2027"],
@@ -89,7 +89,7 @@ describe("formatCalendarDate", () => {
     expect(formatCalendarDate("2027-01-19", style, locale)).toBe(expected);
   });
 
-  it("keeps the Gregorian year in a locale with another default calendar", () => {
+  test("keeps the Gregorian year in a locale with another default calendar", () => {
     expect(formatCalendarDate("2027-01-19", "monthYear", "th-TH")).toContain("2027");
   });
 });

@@ -3,7 +3,7 @@ import { createFormatters } from "./formatters";
 
 const { formatRelativeDate, formatDueDate } = createFormatters("en-GB", "2027-01-10", i18n.t);
 
-it.each([
+test.each([
   ["2026-12-24", "24 December 2026"],
   ["2027-01-09", "Yesterday"],
   ["2027-01-10", "Today"],
@@ -14,7 +14,7 @@ it.each([
   expect(formatRelativeDate(date)).toBe(expected);
 });
 
-it.each([
+test.each([
   ["2027-01-08", "2 days overdue"],
   ["2027-01-09", "1 day overdue"],
   ["2027-01-10", "Today"],

@@ -1,7 +1,7 @@
 import { findLink, findPastedLink, getDisplayHost, normalizeUrl } from "./links";
 
 describe("normalizeUrl", () => {
-  it.each([
+  test.each([
     ["shop.example/x", "https://shop.example/x"],
     [" www.shop.example ", "https://www.shop.example"],
     ["Https://shop.example/Coat", "https://shop.example/Coat"],
@@ -11,7 +11,7 @@ describe("normalizeUrl", () => {
     expect(normalizeUrl(text)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     "",
     "lamp",
     "19.99",
@@ -26,7 +26,7 @@ describe("normalizeUrl", () => {
 });
 
 describe("findLink", () => {
-  it.each([
+  test.each([
     [
       "Oak desk lamp, 40 cm https://sho.example/d/Ab3x",
       "https://sho.example/d/Ab3x",
@@ -41,27 +41,30 @@ describe("findLink", () => {
     expect(findLink(text)).toEqual({ url, remainingText });
   });
 
-  it.each(["Size M.Green", "Black/white socks", "1.5/2 litres"])("finds no link in %j", (text) => {
-    expect(findLink(text)).toBeNull();
-  });
+  test.each(["Size M.Green", "Black/white socks", "1.5/2 litres"])(
+    "finds no link in %j",
+    (text) => {
+      expect(findLink(text)).toBeNull();
+    },
+  );
 });
 
 describe("findPastedLink", () => {
-  it("finds a link that arrives in one edit", () => {
+  test("finds a link that arrives in one edit", () => {
     expect(findPastedLink("Mug ", "Mug https://shop.example/mug")?.remainingText).toBe("Mug");
   });
 
-  it("ignores a link that is being typed", () => {
+  test("ignores a link that is being typed", () => {
     expect(findPastedLink("https://shop.exampl", "https://shop.example")).toBeNull();
   });
 
-  it("ignores the deletion of part of a link", () => {
+  test("ignores the deletion of part of a link", () => {
     expect(findPastedLink("https://shop.example/mug", "https://shop.example")).toBeNull();
   });
 });
 
 describe("getDisplayHost", () => {
-  it("drops the scheme, the www prefix and the path", () => {
+  test("drops the scheme, the www prefix and the path", () => {
     expect(getDisplayHost("https://www.audio.example/headphones?c=1")).toBe("audio.example");
   });
 });

@@ -20,33 +20,33 @@ function createSubscribedStore() {
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-10T23:50:30Z") }));
 afterEach(() => jest.useRealTimers());
 
-it("notifies once, at midnight", () => {
+test("notifies once, at midnight", () => {
   const { store, listener } = createSubscribedStore();
   jest.advanceTimersByTime(9.5 * 60_000);
   expect(store.getToday()).toBe("2027-01-11");
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-it("catches up when the app returns to the foreground", () => {
+test("catches up when the app returns to the foreground", () => {
   const { device, store } = createSubscribedStore();
   jest.setSystemTime(new Date("2027-01-14T08:00:00Z"));
   device.setLifecycleState("active");
   expect(store.getToday()).toBe("2027-01-14");
 });
 
-it("follows a time zone change", () => {
+test("follows a time zone change", () => {
   const { device, store } = createSubscribedStore();
   device.timeZone = "Pacific/Auckland";
   jest.advanceTimersByTime(60_000);
   expect(store.getToday()).toBe("2027-01-11");
 });
 
-it("runs one timer for all listeners", () => {
+test("runs one timer for all listeners", () => {
   createSubscribedStore().store.subscribe(jest.fn());
   expect(jest.getTimerCount()).toBe(1);
 });
 
-it("stops its timer with the last listener", () => {
+test("stops its timer with the last listener", () => {
   createSubscribedStore().unsubscribe();
   expect(jest.getTimerCount()).toBe(0);
 });

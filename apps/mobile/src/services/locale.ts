@@ -1,11 +1,8 @@
 export type LocaleSettings = {
   /** BCP 47 tag, such as `de-DE`. */
   languageTag: string;
-  regionCode: string | null;
   /** ISO 4217 code of the region's currency. */
   currencyCode: string | null;
-  decimalSeparator: string;
-  groupingSeparator: string;
   /** Numbered as `Date.getDay` and dayjs do: 0 is Sunday, 1 is Monday. */
   firstWeekday: number;
 };

@@ -10,7 +10,7 @@ import { useIsLargeText } from "../theme/typography";
 /** One icon, or three in the order left, centre, right. */
 type FannedIcons = readonly [LucideIcon] | readonly [LucideIcon, LucideIcon, LucideIcon];
 
-export function FannedTiles({ icons }: { icons: FannedIcons }): ReactElement {
+function FannedTiles({ icons }: { icons: FannedIcons }): ReactElement {
   if (icons.length === 1) {
     return (
       <View style={styles.tiles}>

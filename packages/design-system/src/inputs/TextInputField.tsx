@@ -6,19 +6,13 @@ import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { useFieldStyles } from "./fieldStyles";
 
 export interface TextInputFieldProps extends FieldProps, Omit<BareInputProps, "style"> {
-  prefix?: ReactNode;
   suffix?: ReactNode;
-}
-
-function renderAffix(affix: ReactNode): ReactNode {
-  return typeof affix === "string" ? <Text tone="secondary">{affix}</Text> : affix;
 }
 
 export function TextInputField({
   label,
   hint,
   error,
-  prefix,
   suffix,
   onFocus,
   onBlur,
@@ -35,7 +29,6 @@ export function TextInputField({
           Boolean(error) && fieldStyles.invalid,
         ]}
       >
-        {renderAffix(prefix)}
         <BareInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -50,7 +43,7 @@ export function TextInputField({
           }}
           style={input.multiline && styles.multiline}
         />
-        {renderAffix(suffix)}
+        {typeof suffix === "string" ? <Text tone="secondary">{suffix}</Text> : suffix}
       </View>
     </FieldFrame>
   );

@@ -2,6 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { ListPage, Row, Text } from "../index";
 import { renderWithProviders } from "../testing/renderWithProviders";
 
+beforeEach(() => jest.useFakeTimers());
+
 function renderList(props) {
   return renderWithProviders(
     <ListPage

@@ -1,14 +1,14 @@
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
-import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pickDate, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { i18n } from "../../i18n/i18n";
 
 async function fillNewDate(title, date) {
   await pressControl("Add a date");
   await fillField("Title", title);
   await pressControl("Date");
-  await fireEvent.changeText(screen.getByTestId("date-picker"), date);
+  await pickDate(date);
 }
 
 async function save() {

@@ -2,7 +2,7 @@ import { createPartnerInvite, linkPartner } from "@keepdear/dev/sample/linkPartn
 import { seedProfile, seedSharedRows } from "@keepdear/dev/sample/seedCouple";
 import { seedWishlist } from "@keepdear/dev/sample/seedWishlist";
 import type { SeedContext } from "@keepdear/dev/seedContext";
-import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pressControl, signInByEmail } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, screen } from "@testing-library/react-native";
 
@@ -48,10 +48,7 @@ describe("linking", () => {
       seed: createPartnerInvite,
       path: getJoinPath,
     });
-    await fillField("Email", session.user.email);
-    await pressControl("Continue");
-    await screen.findByText("Check your email");
-    await fillField("Sign-in code", server.getSignInCode(session.user.email));
+    await signInByEmail(server, session.user.email);
     expect(await screen.findByText("Link with Jo?")).toBeOnTheScreen();
   });
 

@@ -2,7 +2,7 @@ import type { SeedContext } from "@keepdear/dev/seedContext";
 import type { FakeServices } from "@keepdear/dev/services/createFakeServices";
 import { SAMPLE_IMAGE } from "@keepdear/dev/services/fakeImages";
 import type { FakePage } from "@keepdear/dev/services/fakePageDownloader";
-import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pressControl, signInByEmail } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
@@ -213,12 +213,12 @@ describe("a late result", () => {
 
   test("arrives on reconnecting for a link saved offline", async () => {
     const app = await openWishForm();
-    await act(async () => app.services.network.setOnline(false));
+    await act(() => app.services.network.setOnline(false));
     await fillField("Wish", LAMP_URL);
     await screen.findByText("You're offline");
     await pressControl("Save");
     await screen.findByText("1 wish");
-    await act(async () => app.services.network.setOnline(true));
+    await act(() => app.services.network.setOnline(true));
 
     await waitForStoredWish(app, LAMP);
   });
@@ -239,7 +239,7 @@ describe("a late result", () => {
 describe("a share from another app", () => {
   async function shareText(text: string, options: { isSignedIn?: boolean } = {}) {
     const app = await renderApp({ seed: seedShop, ...options });
-    await act(async () => app.services.shareIntent.receiveShare({ text, title: null }));
+    await act(() => app.services.shareIntent.receiveShare({ text, title: null }));
     return app;
   }
 
@@ -278,10 +278,7 @@ describe("a share from another app", () => {
     const app = await shareText(LAMP_URL, { isSignedIn: false });
     await app.restart();
     const { email } = app.session.user;
-    await fillField("Email", email);
-    await pressControl("Continue");
-    await screen.findByText("Check your email");
-    await fillField("Sign-in code", app.server.getSignInCode(email));
+    await signInByEmail(app.server, email);
 
     expect(await screen.findByDisplayValue("Oak lamp")).toBeOnTheScreen();
   });

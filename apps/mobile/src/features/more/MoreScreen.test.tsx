@@ -1,6 +1,6 @@
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
 import { renderApp } from "@keepdear/dev/testing/renderApp";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 test("the Promises row counts open and overdue promises", async () => {
   await renderApp({ path: "/more", seed: seedSampleAccount });
@@ -11,7 +11,7 @@ test("the Promises row counts open and overdue promises", async () => {
 test("the rows are shown from the replica after a launch without a network", async () => {
   const app = await renderApp({ path: "/more", seed: seedSampleAccount });
   await screen.findByText("5 ideas");
-  app.services.network.setOnline(false);
+  await act(() => app.services.network.setOnline(false));
 
   await app.restart("/more");
 

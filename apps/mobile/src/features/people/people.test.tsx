@@ -1,6 +1,6 @@
 import { linkPartner } from "@keepdear/dev/sample/linkPartner";
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
-import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pickDate, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
@@ -77,7 +77,7 @@ describe("a person's page", () => {
 
     await pressControl("Edit Mum");
     await pressControl(/^Birthday, /);
-    await fireEvent.changeText(screen.getByTestId("date-picker"), "1967-01-21");
+    await pickDate("1967-01-21");
     await pressControl("Save");
     await advanceTimers(500);
 

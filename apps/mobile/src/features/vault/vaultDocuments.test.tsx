@@ -5,8 +5,9 @@ import {
   damageVaultFile,
   loseVaultKey,
 } from "@keepdear/dev/sample/vaultDocuments";
+import { fillField, tapButton } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 const PDF = createPdf("Photo page");
@@ -18,20 +19,16 @@ function renderWithDocument(fields: Partial<DocumentSeed> = {}) {
   });
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function openDraft(title: string) {
   const app = await renderApp({ path: "/vault" });
-  await pressButton("Add your first document");
-  await fireEvent.changeText(await screen.findByLabelText("Title"), title);
+  await tapButton("Add your first document");
+  await fillField("Title", title);
   return app;
 }
 
 async function attachPdf({ services }: Awaited<ReturnType<typeof openDraft>>): Promise<void> {
   services.documents.setSelection([PDF]);
-  await pressButton("Files");
+  await tapButton("Files");
   await screen.findByText(PDF.name);
 }
 
@@ -39,7 +36,7 @@ describe("adding", () => {
   test("a document with a file is still there after a restart", async () => {
     const app = await openDraft("Flat lease");
     await attachPdf(app);
-    await pressButton("Save");
+    await tapButton("Save");
     await screen.findByRole("button", { name: /Flat lease/ });
 
     await app.restart("/vault");
@@ -53,7 +50,7 @@ describe("adding", () => {
     const sendRequest = jest.spyOn(app.server.transport, "httpAdapter");
 
     await attachPdf(app);
-    await pressButton("Save");
+    await tapButton("Save");
     await screen.findByRole("button", { name: /Flat lease/ });
     await advanceTimers(60_000);
 
@@ -72,7 +69,7 @@ describe("adding", () => {
       PDF,
     ]);
 
-    await pressButton("Files");
+    await tapButton("Files");
 
     expect(
       await screen.findByText("Not added: Scan.pdf. A file can be up to 25 MB."),
@@ -85,7 +82,7 @@ describe("adding", () => {
     const { services } = await openDraft("Flat lease");
     services.images.setCameraDenied(true);
 
-    await pressButton("Camera");
+    await tapButton("Camera");
 
     expect(await screen.findByText("Keepdear isn't allowed to use the camera.")).toBeOnTheScreen();
   });
@@ -94,7 +91,7 @@ describe("adding", () => {
     const { services } = await openDraft("Flat lease");
     services.files.failWrites();
 
-    await pressButton("Save");
+    await tapButton("Save");
 
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("Flat lease")).toBeOnTheScreen();
@@ -104,8 +101,8 @@ describe("adding", () => {
     const app = await openDraft("Flat lease");
     await attachPdf(app);
 
-    await pressButton("Close");
-    await pressButton("Discard");
+    await tapButton("Close");
+    await tapButton("Discard");
     await waitFor(() =>
       expect(screen.queryByLabelText("Title", { includeHiddenElements: true })).toBeNull(),
     );
@@ -129,12 +126,12 @@ describe("a saved document", () => {
 
   test("can be renamed and lose a file", async () => {
     await renderWithDocument();
-    await pressButton(/My passport/);
-    await pressButton("Edit");
+    await tapButton(/My passport/);
+    await tapButton("Edit");
 
-    await fireEvent.changeText(await screen.findByLabelText("Title"), "Old passport");
-    await pressButton(`Remove ${PDF.name}`);
-    await pressButton("Save");
+    await fillField("Title", "Old passport");
+    await tapButton(`Remove ${PDF.name}`);
+    await tapButton("Save");
 
     expect(await screen.findByRole("heading", { name: "Old passport" })).toBeVisible();
     expect(screen.getByText(/Add a photo or a PDF/)).toBeVisible();
@@ -142,11 +139,11 @@ describe("a saved document", () => {
 
   test("is deleted with its files after a confirmation", async () => {
     const { services } = await renderWithDocument();
-    await pressButton(/My passport/);
+    await tapButton(/My passport/);
 
-    await pressButton("More options");
-    await pressButton("Delete document");
-    await pressButton("Delete");
+    await tapButton("More options");
+    await tapButton("Delete document");
+    await tapButton("Delete");
 
     expect(await screen.findByText("A safe place for your papers")).toBeVisible();
     expect(await services.files.listAllUris()).toEqual([]);
@@ -154,11 +151,11 @@ describe("a saved document", () => {
 
   test("exports a decrypted file after a confirmation, and then removes the copy", async () => {
     const { services } = await renderWithDocument();
-    await pressButton(/My passport/);
-    await pressButton(/Photo page/);
+    await tapButton(/My passport/);
+    await tapButton(/Photo page/);
 
-    await pressButton("Export a copy");
-    await pressButton("Export");
+    await tapButton("Export a copy");
+    await tapButton("Export");
 
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     const [{ uri, bytes }] = services.sharing.sharedFiles;
@@ -171,9 +168,9 @@ describe("a saved document", () => {
 
   test("names a decrypted copy without the brackets that Android rejects in a URI", async () => {
     const { services } = await renderWithDocument({ files: [{ ...PDF, name: "Scan [1].pdf" }] });
-    await pressButton(/My passport/);
+    await tapButton(/My passport/);
 
-    await pressButton(/Scan/);
+    await tapButton(/Scan/);
     await screen.findByTestId("pdf-viewer");
 
     const uris = (await services.files.listAllUris()).map(decodeURI);
@@ -186,8 +183,8 @@ describe("damage", () => {
     const app = await renderWithDocument();
     await damageVaultFile(app, app.seeded.files[0].id);
 
-    await pressButton(/My passport/);
-    await pressButton(/Photo page/);
+    await tapButton(/My passport/);
+    await tapButton(/Photo page/);
 
     expect(await screen.findByText("This file is damaged")).toBeVisible();
   });
@@ -208,9 +205,9 @@ describe("damage", () => {
     await loseVaultKey(app);
     await app.restart("/vault");
 
-    await pressButton(/1 document can't be opened/);
+    await tapButton(/1 document can't be opened/);
     await screen.findByText(/no longer has the key/);
-    await pressButton("Delete");
+    await tapButton("Delete");
 
     expect(await screen.findByText("A safe place for your papers")).toBeVisible();
   });

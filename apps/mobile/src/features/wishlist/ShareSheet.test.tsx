@@ -19,7 +19,7 @@ async function renderList({ sharingEnabled }: { sharingEnabled: boolean }) {
   return {
     ...app,
     getStoredList: () => app.server.listRows("wishlists")[0],
-    setOnline: (isOnline: boolean) => act(async () => app.services.network.setOnline(isOnline)),
+    setOnline: (isOnline: boolean) => act(() => app.services.network.setOnline(isOnline)),
   };
 }
 

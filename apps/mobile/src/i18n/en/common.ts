@@ -1,10 +1,6 @@
 export const common = {
   add: "Add",
-  back: "Back",
-  cancel: "Cancel",
-  close: "Close",
   delete: "Delete",
-  done: "Done",
   edit: "Edit",
   more: "More options",
   openSettings: "Open settings",
@@ -12,6 +8,5 @@ export const common = {
   save: "Save",
   search: "Search",
   seeAll: "See all",
-  undo: "Undo",
   deleted: "Deleted {{title}}",
 } as const;

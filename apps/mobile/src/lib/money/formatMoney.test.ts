@@ -1,7 +1,7 @@
 import { formatAmountInput, formatMoney } from "./formatMoney";
 
 describe("formatMoney", () => {
-  it.each([
+  test.each([
     [20000, "EUR", "en-GB", "€200"],
     [2490, "EUR", "en-GB", "€24.90"],
     [132000, "EUR", "en-GB", "€1,320"],
@@ -11,13 +11,13 @@ describe("formatMoney", () => {
     expect(formatMoney(amount, currency, locale)).toBe(expected);
   });
 
-  it("takes the digit count from ISO 4217 where CLDR has fewer", () => {
+  test("takes the digit count from ISO 4217 where CLDR has fewer", () => {
     expect(formatMoney(1234, "IQD", "en-US")).toBe("IQD\u00a01.234");
   });
 });
 
 describe("formatAmountInput", () => {
-  it.each([
+  test.each([
     [4590, "EUR", "de-DE", "45,90"],
     [5, "USD", "en-US", "0.05"],
     [132000, "EUR", "en-GB", "1320"],

@@ -8,7 +8,7 @@ const amounts = fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: MAX_AMOUNT
 const locales = fc.constantFrom("en-US", "en-IN", "de-DE", "de-CH", "fr-FR", "sv-SE", "ar-EG");
 
 describe("parseMoney", () => {
-  it.each([
+  test.each([
     ["19.99", "USD", "en-US", 1999],
     ["19,99", "USD", "en-US", 1999],
     ["45,90", "EUR", "de-DE", 4590],
@@ -30,7 +30,7 @@ describe("parseMoney", () => {
     expect(parseMoney(text, currency, locale)).toEqual({ money: { amount, currency } });
   });
 
-  it.each([
+  test.each([
     ["1 249,90 €", "USD", 124990, "EUR"],
     ["1\u00a0249,90\u00a0€", "USD", 124990, "EUR"],
     ["1\u202f249,90\u202f€", "USD", 124990, "EUR"],
@@ -43,7 +43,7 @@ describe("parseMoney", () => {
     expect(parseMoney(text, selectedCurrency, "en-US")).toEqual({ money: { amount, currency } });
   });
 
-  it.each([
+  test.each([
     ["", "USD", "invalid"],
     ["free", "USD", "invalid"],
     ["-5", "USD", "invalid"],
@@ -61,7 +61,7 @@ describe("parseMoney", () => {
     expect(parseMoney(text, currency, "en-US")).toEqual({ error });
   });
 
-  it("reads back the input text of any amount in any currency", () => {
+  test("reads back the input text of any amount in any currency", () => {
     const currencies = fc.constantFrom(...CURRENCIES.map(({ code }) => code));
     fc.assert(
       fc.property(amounts, currencies, locales, (amount, currency, locale) => {
@@ -72,7 +72,7 @@ describe("parseMoney", () => {
     );
   });
 
-  it("reads back the display text of any amount", () => {
+  test("reads back the display text of any amount", () => {
     const currencies = fc.constantFrom("USD", "EUR", "JPY", "CHF", "SEK", "INR", "HUF");
     fc.assert(
       fc.property(amounts, currencies, locales, (amount, currency, locale) => {

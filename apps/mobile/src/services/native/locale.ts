@@ -7,10 +7,7 @@ export const nativeLocale: LocaleService = {
     const [calendar] = getCalendars();
     return {
       languageTag: locale.languageTag,
-      regionCode: locale.regionCode,
       currencyCode: locale.currencyCode,
-      decimalSeparator: locale.decimalSeparator ?? ".",
-      groupingSeparator: locale.digitGroupingSeparator ?? ",",
       firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     };
   },

@@ -20,7 +20,6 @@ export function useSharedOccurrences(): Occurrence[] {
 /** The open tasks that both partners see, earliest due first. A goal's task needs an assignee. */
 export function useSharedTasks(): Row<"tasks">[] {
   const goals = useTable("goals");
-
   return useOpenTasks()
     .filter(({ goalId, assigneeId, visibility }) =>
       goalId ? assigneeId && goals.get(goalId)?.visibility === "shared" : visibility === "shared",
