@@ -6,11 +6,11 @@ import { ToastHost } from "./overlays/ToastHost";
 import type { ColorScheme } from "./theme/colors";
 import { ThemeContext, themes } from "./theme/theme";
 
-interface DesignSystemProviderProps {
+type DesignSystemProviderProps = {
   colorScheme: ColorScheme;
   labels: DesignSystemLabels;
   children: ReactNode;
-}
+};
 
 /** Requires `SafeAreaProvider` and `KeyboardProvider` above it. */
 export function DesignSystemProvider({

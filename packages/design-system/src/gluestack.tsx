@@ -11,10 +11,10 @@ import type { ColorScheme } from "./theme/colors";
 const { Badge, Card, Divider, HStack, VStack } = config.components;
 const reducedConfig = { ...config, components: { Badge, Card, Divider, HStack, VStack } };
 
-interface GluestackProviderProps {
+type GluestackProviderProps = {
   colorScheme: ColorScheme;
   children: ReactNode;
-}
+};
 
 export function GluestackProvider({ colorScheme, children }: GluestackProviderProps): ReactElement {
   return (

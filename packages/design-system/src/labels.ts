@@ -2,7 +2,7 @@ import { createContext } from "react";
 import { useRequiredContext } from "./useRequiredContext";
 
 /** The translated strings that components show without a prop. */
-export interface DesignSystemLabels {
+export type DesignSystemLabels = {
   back: string;
   cancel: string;
   clear: string;
@@ -14,7 +14,7 @@ export interface DesignSystemLabels {
   noResults: string;
   search: string;
   undo: string;
-}
+};
 
 export const LabelsContext = createContext<DesignSystemLabels | null>(null);
 

@@ -9,13 +9,13 @@ const numeralStyles = {
   large: { fontFamily: fonts.serif, fontSize: 64, lineHeight: 72, marginBottom: -8 },
 };
 
-interface CountdownProps {
+type CountdownProps = {
   /** A number, or a word such as "Today" without `unit`. */
   value: number | string;
   unit?: string;
   size?: keyof typeof numeralStyles;
   tone?: Tone;
-}
+};
 
 /** Renders one text node, such as "9 days", so that it is read as one phrase. */
 export function Countdown({ value, unit, size = "small", tone }: CountdownProps): ReactElement {

@@ -10,7 +10,7 @@ import { createThemedStyles } from "../theme/theme";
 import { useIsLargeText } from "../theme/typography";
 import { RowDividerContext } from "./RowGroup";
 
-interface RowProps {
+type RowProps = {
   title: string;
   titleTone?: Tone;
   /** Text, in which a nested `Text` with a `tone` colours one part. */
@@ -35,7 +35,7 @@ interface RowProps {
   role?: "button" | "link" | "radio" | "checkbox";
   isChecked?: boolean;
   accessibilityLabel?: string;
-}
+};
 
 export function Row(props: RowProps): ReactElement {
   const { title, subtitle, leading, trailing, leadingControl, trailingControl, onPress } = props;

@@ -5,12 +5,12 @@ import { Touchable } from "../primitives/Touchable";
 import { sizes, spacing } from "../theme/metrics";
 import { useIsLargeText } from "../theme/typography";
 
-export interface TextAction {
+export type TextAction = {
   label: string;
   onPress: () => void;
   /** Replaces `label` for screen readers, as "Add a like" does for "Add". */
   accessibilityLabel?: string;
-}
+};
 
 export function TextActionButton({ label, onPress, accessibilityLabel }: TextAction): ReactElement {
   const maxWidth = useIsLargeText() ? "100%" : "60%";
@@ -27,10 +27,10 @@ export function TextActionButton({ label, onPress, accessibilityLabel }: TextAct
   );
 }
 
-interface SectionLabelProps {
+type SectionLabelProps = {
   label: string;
   action?: TextAction;
-}
+};
 
 /** Includes the space that separates a section from the content above it. */
 export function SectionLabel({ label, action }: SectionLabelProps): ReactElement {

@@ -5,11 +5,11 @@ import { Touchable } from "../primitives/Touchable";
 import { radii, spacing } from "../theme/metrics";
 import { createThemedStyles, useTheme } from "../theme/theme";
 
-interface SurfaceCardProps {
+type SurfaceCardProps = {
   /** "rows" omits the vertical padding, which rows supply themselves. */
   padding?: "regular" | "rows";
   children: ReactNode;
-}
+};
 
 export function SurfaceCard({ padding = "regular", children }: SurfaceCardProps): ReactElement {
   const styles = useStyles();
@@ -20,11 +20,11 @@ export function SurfaceCard({ padding = "regular", children }: SurfaceCardProps)
   );
 }
 
-interface HeroCardProps {
+type HeroCardProps = {
   onPress?: () => void;
   accessibilityLabel?: string;
   children: ReactNode;
-}
+};
 
 export function HeroCard({ onPress, accessibilityLabel, children }: HeroCardProps): ReactElement {
   const { colors } = useTheme();

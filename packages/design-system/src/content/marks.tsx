@@ -9,23 +9,30 @@ import { durationsMs, sizes } from "../theme/metrics";
 import { useTheme } from "../theme/theme";
 import { fonts } from "../theme/typography";
 
-interface MarkProps {
+type MarkProps = {
   hue?: Hue;
   size?: number;
   /** Covers the initial or icon, which stays as the placeholder and the fallback. */
   photo?: ImageSource | null;
   /** Without `label`, the mark is hidden from screen readers. */
   label?: string;
-}
+};
 
-interface MarkFrameProps extends MarkProps {
+type MarkFrameProps = MarkProps & {
   hue: Hue;
   size: number;
   borderRadius: number;
   children: ReactNode;
-}
+};
 
-function MarkFrame({ hue, size, photo, label, borderRadius, children }: MarkFrameProps) {
+function MarkFrame({
+  hue,
+  size,
+  photo,
+  label,
+  borderRadius,
+  children,
+}: MarkFrameProps): ReactElement {
   const backgroundColor = useTheme().hues[hue].fill;
   const hasLabel = label !== undefined;
   return (

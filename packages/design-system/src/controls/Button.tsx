@@ -12,7 +12,7 @@ import { createThemedStyles, useTheme } from "../theme/theme";
 
 type ButtonVariant = "primary" | "outline" | "tinted" | "text" | "danger" | "dangerText";
 
-export interface ButtonProps {
+export type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -24,7 +24,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
-}
+};
 
 const tonesByVariant: Record<ButtonVariant, Tone> = {
   primary: "onAccent",

@@ -15,12 +15,12 @@ export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElem
   );
 }
 
-interface CheckCircleProps {
+type CheckCircleProps = {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   isDisabled?: boolean;
-}
+};
 
 export function CheckCircle({
   label,

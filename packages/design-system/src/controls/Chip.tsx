@@ -9,7 +9,7 @@ import { Touchable } from "../primitives/Touchable";
 import { radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 
-interface ChipProps {
+type ChipProps = {
   label: string;
   icon?: LucideIcon;
   tone?: "default" | "danger" | "accent";
@@ -17,7 +17,7 @@ interface ChipProps {
   isSelected?: boolean;
   role?: "radio";
   onPress?: () => void;
-}
+};
 
 export function Chip({
   label,

@@ -8,7 +8,7 @@ import { radii, sizes } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 import { CountBadge } from "./CountBadge";
 
-export interface IconActionProps {
+export type IconActionProps = {
   icon: LucideIcon;
   /** The accessible name. It must include `badgeCount` where there is one. */
   label: string;
@@ -17,7 +17,7 @@ export interface IconActionProps {
   isFilled?: boolean;
   badgeCount?: number;
   isDisabled?: boolean;
-}
+};
 
 export function IconAction({
   icon,

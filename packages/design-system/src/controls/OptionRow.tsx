@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Row } from "../content/Row";
 import { CheckIndicator } from "./CheckCircle";
 
-interface OptionRowProps {
+type OptionRowProps = {
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
@@ -11,7 +11,7 @@ interface OptionRowProps {
   isSelected: boolean;
   onPress: () => void;
   trailingControl?: ReactNode;
-}
+};
 
 export function OptionRow({ role = "radio", isSelected, ...row }: OptionRowProps): ReactElement {
   return (

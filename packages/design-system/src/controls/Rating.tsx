@@ -12,12 +12,12 @@ const scales = {
   dots: { icon: Circle, levels: [1, 2, 3, 4, 5], displaySize: 8 },
 };
 
-interface RatingProps {
+type RatingProps = {
   /** "hearts" runs from 1 to 3, and "dots" from 1 to 5. */
   kind: keyof typeof scales;
   value: number;
   label: string;
-}
+};
 
 /** `label` must state the value, as in "Closeness 4 of 5". */
 export function Rating({ kind, value, label }: RatingProps): ReactElement {
@@ -38,10 +38,10 @@ export function Rating({ kind, value, label }: RatingProps): ReactElement {
   );
 }
 
-interface RatingInputProps extends RatingProps {
+type RatingInputProps = RatingProps & {
   getLevelLabel: (level: number) => string;
   onChange: (value: number) => void;
-}
+};
 
 export function RatingInput({
   kind,

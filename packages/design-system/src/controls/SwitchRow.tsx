@@ -3,14 +3,14 @@ import { Row } from "../content/Row";
 import { BaseSwitch } from "../gluestack";
 import { useTheme } from "../theme/theme";
 
-interface SwitchRowProps {
+type SwitchRowProps = {
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
-}
+};
 
 export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();

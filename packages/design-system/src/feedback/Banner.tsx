@@ -13,14 +13,14 @@ import { useIsLargeText } from "../theme/typography";
 
 const iconsByKind = { info: Info, offline: WifiOff, warning: TriangleAlert, error: TriangleAlert };
 
-interface BannerProps {
+type BannerProps = {
   kind?: keyof typeof iconsByKind;
   message: string;
   icon?: LucideIcon;
   action?: TextAction;
   /** Spans the screen without rounded corners, for a page's `banner` prop. */
   isFullWidth?: boolean;
-}
+};
 
 export function Banner({
   kind = "info",

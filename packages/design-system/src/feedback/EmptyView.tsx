@@ -33,13 +33,13 @@ function FannedTiles({ icons }: { icons: FannedIcons }): ReactElement {
   );
 }
 
-interface EmptyViewProps {
+type EmptyViewProps = {
   icons?: FannedIcons;
   title: string;
   message?: string;
   /** Rendered as a primary, an outline and a text button, in that order. */
   actions?: readonly ButtonProps[];
-}
+};
 
 const actionVariants = ["primary", "outline"] as const;
 

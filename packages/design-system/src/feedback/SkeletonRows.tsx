@@ -7,12 +7,12 @@ import { createThemedStyles } from "../theme/theme";
 const titleWidths = ["62%", "44%", "70%", "52%", "58%", "38%"] as const;
 const PULSE_DURATION_MS = 800;
 
-interface SkeletonRowsProps {
+type SkeletonRowsProps = {
   /** At most 6. */
   rowCount?: number;
   /** Draws the rows as square tiles in two columns. */
   isGrid?: boolean;
-}
+};
 
 export function SkeletonRows({ rowCount = 6, isGrid = false }: SkeletonRowsProps): ReactElement {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export function SkeletonRows({ rowCount = 6, isGrid = false }: SkeletonRowsProps
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    const createFade = (toValue: number) =>
+    const createFade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
     const pulse = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     pulse.start();

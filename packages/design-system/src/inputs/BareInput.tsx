@@ -3,9 +3,9 @@ import { TextInput, type TextInputProps } from "react-native";
 import { useTheme } from "../theme/theme";
 import { useFieldStyles } from "./fieldStyles";
 
-export interface BareInputProps extends TextInputProps {
+export type BareInputProps = TextInputProps & {
   ref?: Ref<ComponentRef<typeof TextInput>>;
-}
+};
 
 /** A themed `TextInput` without a box or a visible label, for use inside a custom container. */
 export function BareInput({ style, ...props }: BareInputProps): ReactElement {

@@ -9,13 +9,14 @@ import { useFieldStyles } from "./fieldStyles";
 const cellIndices = [0, 1, 2, 3, 4, 5];
 const rejectedCharacters = { digits: /[^0-9]/g, alphanumeric: /[^0-9A-Z]/g };
 
-interface CodeFieldProps extends FieldProps, Pick<BareInputProps, "ref" | "autoFocus"> {
-  kind?: keyof typeof rejectedCharacters;
-  value: string;
-  onChangeText: (code: string) => void;
-  /** Runs when an edit produces a new code of full length. */
-  onComplete?: (code: string) => void;
-}
+type CodeFieldProps = FieldProps &
+  Pick<BareInputProps, "ref" | "autoFocus"> & {
+    kind?: keyof typeof rejectedCharacters;
+    value: string;
+    onChangeText: (code: string) => void;
+    /** Runs when an edit produces a new code of full length. */
+    onComplete?: (code: string) => void;
+  };
 
 /** One invisible input covers six cells, so that typing, pasting and autofill all work natively. */
 export function CodeField({
@@ -32,7 +33,7 @@ export function CodeField({
   const activeIndex = isFocused ? Math.min(value.length, cellIndices.length - 1) : null;
 
   // The input has no `maxLength`, which would truncate a pasted "123 456" before it is cleaned.
-  function handleChangeText(text: string) {
+  function handleChangeText(text: string): void {
     const code = text
       .toUpperCase()
       .replace(rejectedCharacters[kind], "")

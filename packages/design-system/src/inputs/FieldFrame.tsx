@@ -18,17 +18,17 @@ type ActivateField = (field: ComponentRef<typeof View> | null) => () => void;
 
 export const ActiveFieldContext = createContext<ActivateField | null>(null);
 
-export interface FieldProps {
+export type FieldProps = {
   label: string;
   hint?: string;
   /** Replaces `hint`, and is announced to screen readers. */
   error?: string;
-}
+};
 
-interface FieldFrameProps extends FieldProps {
+type FieldFrameProps = FieldProps & {
   isActive?: boolean;
   children: ReactNode;
-}
+};
 
 /** Puts a label above a control, and its hint or error below. The control names itself. */
 export function FieldFrame({

@@ -12,7 +12,7 @@ import { spacing } from "../theme/metrics";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { useFieldStyles } from "./fieldStyles";
 
-interface PickerFieldProps extends FieldProps {
+type PickerFieldProps = FieldProps & {
   /** The formatted value, or null to show `placeholder`. */
   value: string | null;
   placeholder?: string;
@@ -22,7 +22,7 @@ interface PickerFieldProps extends FieldProps {
   onClear?: () => void;
   /** An inline picker, which a sheet scrolls into view. */
   children?: ReactNode;
-}
+};
 
 /** A field-shaped button, named "label, value", that opens a picker. */
 export function PickerField({

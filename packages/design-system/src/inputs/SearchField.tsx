@@ -9,13 +9,13 @@ import { radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 import { BareInput } from "./BareInput";
 
-interface SearchFieldProps {
+type SearchFieldProps = {
   /** The placeholder and the accessible name. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
-}
+};
 
 export function SearchField({ label, ...input }: SearchFieldProps): ReactElement {
   const styles = useStyles();

@@ -18,13 +18,13 @@ const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
 // Cuts through an option, which shows that the list scrolls.
 const MAX_LIST_HEIGHT = 6.5 * sizes.touchTarget;
 
-interface SelectFieldProps<Value> extends FieldProps {
+type SelectFieldProps<Value> = FieldProps & {
   /** An option may have the value null, as "No one" does. */
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
   placeholder?: string;
-}
+};
 
 /** Expands in the layout flow, so that a sheet never clips it. Long lists get a search field. */
 export function SelectField<Value extends string | number | null>({
@@ -46,7 +46,7 @@ export function SelectField<Value extends string | number | null>({
     [options],
   );
 
-  function selectItem(itemValue: unknown) {
+  function selectItem(itemValue: unknown): void {
     const option = options.find((candidate) => JSON.stringify(candidate.value) === itemValue);
     setIsOpen(false);
     if (option) onChange(option.value);

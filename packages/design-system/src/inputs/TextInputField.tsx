@@ -5,9 +5,10 @@ import { BareInput, type BareInputProps } from "./BareInput";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { useFieldStyles } from "./fieldStyles";
 
-export interface TextInputFieldProps extends FieldProps, Omit<BareInputProps, "style"> {
-  suffix?: ReactNode;
-}
+export type TextInputFieldProps = FieldProps &
+  Omit<BareInputProps, "style"> & {
+    suffix?: ReactNode;
+  };
 
 export function TextInputField({
   label,

@@ -15,22 +15,22 @@ import { useRequiredContext } from "../useRequiredContext";
 import type { OverlayEntry } from "./overlayStack";
 import { useToastAtTop } from "./ToastHost";
 
-interface CurrentSheet {
+type CurrentSheet = {
   /** Closes without the discard question. */
   close: () => void;
   /** Closes, and runs `action` after the exit animation. */
   closeAndRun: (action: () => void) => void;
-}
+};
 
-interface LayerHandlers {
+type LayerHandlers = {
   /** Replaces closing when the user presses the backdrop or Android's back button. */
   onDismissRequest: () => void;
   onClosed?: () => void;
-}
+};
 
-interface Layer extends CurrentSheet {
+type Layer = CurrentSheet & {
   handlersRef: RefObject<LayerHandlers | null>;
-}
+};
 
 const LayerContext = createContext<Layer | null>(null);
 
@@ -42,7 +42,7 @@ export function useCurrentSheet(): CurrentSheet {
   return useLayer();
 }
 
-interface OverlayLayerProps {
+type OverlayLayerProps = {
   entry: OverlayEntry;
   isTopmost: boolean;
   /** Each increase acts as a press on the backdrop. */
@@ -50,7 +50,7 @@ interface OverlayLayerProps {
   onBackPress: (() => void) | undefined;
   onClose: () => void;
   onRemove: () => void;
-}
+};
 
 export function OverlayLayer({
   entry,
@@ -75,17 +75,17 @@ export function OverlayLayer({
   };
   useToastAtTop(isOpen);
 
-  function close() {
+  function close(): void {
     if (isTopmost) Keyboard.dismiss();
     onClose();
   }
 
-  function closeAndRun(action: () => void) {
+  function closeAndRun(action: () => void): void {
     pendingAction.current = action;
     close();
   }
 
-  function requestDismiss() {
+  function requestDismiss(): void {
     (handlersRef.current?.onDismissRequest ?? close)();
   }
 
@@ -95,7 +95,7 @@ export function OverlayLayer({
     if (dismissalCount > initialDismissalCount.current) dismissIfOpen();
   }, [dismissalCount]);
 
-  function finishClosing() {
+  function finishClosing(): void {
     const onSheetClosed = handlersRef.current?.onClosed;
     onRemove();
     pendingAction.current?.();

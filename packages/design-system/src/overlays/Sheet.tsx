@@ -13,7 +13,7 @@ import { useLayer } from "./OverlayLayer";
 import { SheetBody } from "./SheetBody";
 import { useSwipeDown } from "./useSwipeDown";
 
-interface SheetProps {
+type SheetProps = {
   title: string;
   subtitle?: string;
   /** Stays above the keyboard while the body scrolls. */
@@ -22,7 +22,7 @@ interface SheetProps {
   isDirty?: boolean;
   onClosed?: () => void;
   children: ReactNode;
-}
+};
 
 /** The panel of a bottom sheet. Open it with `useSheet`. */
 export function Sheet({
@@ -39,7 +39,7 @@ export function Sheet({
   const confirmDiscard = useConfirmDiscard();
   const { close, handlersRef } = useLayer();
 
-  async function requestDismiss() {
+  async function requestDismiss(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) close();
   }
 

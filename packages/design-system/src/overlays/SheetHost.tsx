@@ -17,11 +17,11 @@ type OpenOverlay = (overlay: Omit<Overlay, "id">) => void;
 const OpenOverlayContext = createContext<OpenOverlay | null>(null);
 const DismissAllContext = createContext<(() => void) | null>(null);
 
-interface SheetHostProps {
+type SheetHostProps = {
   /** Runs for Android's back button instead of dismissing, while a screen covers the host. */
   onBackPress?: () => void;
   children: ReactNode;
-}
+};
 
 /**
  * Renders the sheets and dialogs that its descendants open, above `children` and with the React

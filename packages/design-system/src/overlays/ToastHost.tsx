@@ -15,17 +15,17 @@ import { type ToastContent, ToastView } from "./ToastView";
 const DEFAULT_DURATION_MS = 5000;
 const TAB_PAGE_CLEARANCE = sizes.tabBar + sizes.gutter + sizes.floatingButton;
 
-interface Toast extends ToastContent {
+type Toast = ToastContent & {
   durationMs?: number;
-}
+};
 
-interface ToastController {
+type ToastController = {
   showToast: (toast: Toast) => void;
   /** Keeps toasts at the top of the screen until the returned function is called. */
   requestTopPosition: () => () => void;
   /** Sets the bottom clearance until the returned function is called. The last request wins. */
   requestClearance: (height: number) => () => void;
-}
+};
 
 const ToastContext = createContext<ToastController | null>(null);
 

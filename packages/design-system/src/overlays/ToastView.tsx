@@ -10,21 +10,21 @@ import { Text } from "../primitives/Text";
 import { durationsMs, radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 
-export interface ToastContent {
+export type ToastContent = {
   message: string;
   tone?: "default" | "danger";
   onUndo?: () => void;
   /** Ignored when `onUndo` is set. */
   action?: TextAction;
-}
+};
 
-interface ToastViewProps {
+type ToastViewProps = {
   content: ToastContent;
   isAtTop: boolean;
   /** The height of the controls above the bottom safe area. */
   clearance: number;
   onDismiss: () => void;
-}
+};
 
 export function ToastView({
   content,

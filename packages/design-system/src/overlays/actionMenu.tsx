@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { useCallback } from "react";
+import { type ReactElement, useCallback } from "react";
 import { Row } from "../content/Row";
 import { RowGroup } from "../content/RowGroup";
 import { Icon } from "../primitives/Icon";
@@ -7,23 +7,23 @@ import { useCurrentSheet } from "./OverlayLayer";
 import { Sheet } from "./Sheet";
 import { useSheet } from "./SheetHost";
 
-export interface MenuAction {
+export type MenuAction = {
   label: string;
   description?: string;
   icon: LucideIcon;
   isDestructive?: boolean;
   /** Runs after the menu has closed. */
   onPress: () => void;
-}
+};
 
-interface ActionMenu {
+type ActionMenu = {
   title: string;
   subtitle?: string;
   /** False entries are skipped, so that an action can be written as `condition && action`. */
   actions: readonly (MenuAction | false)[];
-}
+};
 
-function ActionMenuSheet({ title, subtitle, actions }: ActionMenu) {
+function ActionMenuSheet({ title, subtitle, actions }: ActionMenu): ReactElement {
   const { closeAndRun } = useCurrentSheet();
   return (
     <Sheet title={title} subtitle={subtitle}>

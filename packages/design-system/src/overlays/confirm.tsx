@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from "react";
+import { type ReactElement, useCallback, useEffect } from "react";
 import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { Button } from "../controls/Button";
 import { useLabels } from "../labels";
@@ -7,20 +7,20 @@ import { radii, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 import { useOpenOverlay } from "./SheetHost";
 
-interface Confirmation {
+type Confirmation = {
   title: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-}
+};
 
-interface ConfirmationPanelProps extends Confirmation {
+type ConfirmationPanelProps = Confirmation & {
   onConfirm: () => void;
   onCancel: () => void;
-}
+};
 
-function ConfirmationPanel(props: ConfirmationPanelProps) {
+function ConfirmationPanel(props: ConfirmationPanelProps): ReactElement {
   const styles = useStyles();
   const labels = useLabels();
   useEffect(() => {

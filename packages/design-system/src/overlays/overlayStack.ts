@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-export interface Overlay {
+export type Overlay = {
   id: number;
   kind: "sheet" | "dialog";
   render: (close: () => void) => ReactNode;
   /** Runs after the exit animation, however the overlay was closed. */
   onClosed?: () => void;
-}
+};
 
-export interface OverlayEntry extends Overlay {
+export type OverlayEntry = Overlay & {
   status: "queued" | "open" | "closing";
-}
+};
 
 type OverlayAction =
   | { type: "open"; overlay: Overlay }

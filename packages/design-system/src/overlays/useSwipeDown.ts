@@ -5,10 +5,10 @@ import { durationsMs } from "../theme/metrics";
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 0.8;
 
-interface SwipeDown {
+type SwipeDown = {
   translateY: Animated.Value;
   panHandlers: PanResponderInstance["panHandlers"];
-}
+};
 
 /** Tracks a downward drag. `onSwipe` returns false when the view must return to its position. */
 export function useSwipeDown(onSwipe: () => boolean): SwipeDown {
@@ -19,7 +19,7 @@ export function useSwipeDown(onSwipe: () => boolean): SwipeDown {
 
   const [swipeDown] = useState(() => {
     const translateY = new Animated.Value(0);
-    const resetPosition = () =>
+    const resetPosition = (): void =>
       Animated.timing(translateY, {
         toValue: 0,
         duration: durationsMs.fast,

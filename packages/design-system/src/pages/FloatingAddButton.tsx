@@ -5,10 +5,10 @@ import { Touchable } from "../primitives/Touchable";
 import { radii, sizes } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 
-export interface FloatingAddButtonProps {
+export type FloatingAddButtonProps = {
   label: string;
   onPress: () => void;
-}
+};
 
 export function FloatingAddButton({ label, onPress }: FloatingAddButtonProps): ReactElement {
   return (

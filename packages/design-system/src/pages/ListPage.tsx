@@ -9,22 +9,23 @@ import { buildListEntries, type ListEntry, type ListSection } from "./listEntrie
 import { PageFrame, type PageProps } from "./PageFrame";
 import { type RefreshProps, useRefreshControl } from "./useRefreshControl";
 
-interface ListPageProps<Item> extends PageProps, RefreshProps {
-  /** Shorthand for one section without a label. Ignored when `sections` is set. */
-  items?: readonly Item[];
-  sections?: readonly ListSection<Item>[];
-  getKey: (item: Item) => string;
-  renderItem: (item: Item) => ReactNode;
-  /** Scrolls with the list, above the items. */
-  header?: ReactNode;
-  /** Scrolls with the list, below the items. */
-  listFooter?: ReactNode;
-  empty?: ReactNode;
-  /** Shows a skeleton instead of `empty` while there are no items. */
-  isLoading?: boolean;
-  columnCount?: number;
-  gridGap?: Spacing;
-}
+type ListPageProps<Item> = PageProps &
+  RefreshProps & {
+    /** Shorthand for one section without a label. Ignored when `sections` is set. */
+    items?: readonly Item[];
+    sections?: readonly ListSection<Item>[];
+    getKey: (item: Item) => string;
+    renderItem: (item: Item) => ReactNode;
+    /** Scrolls with the list, above the items. */
+    header?: ReactNode;
+    /** Scrolls with the list, below the items. */
+    listFooter?: ReactNode;
+    empty?: ReactNode;
+    /** Shows a skeleton instead of `empty` while there are no items. */
+    isLoading?: boolean;
+    columnCount?: number;
+    gridGap?: Spacing;
+  };
 
 export function ListPage<Item>({
   items,
@@ -46,7 +47,7 @@ export function ListPage<Item>({
     [sections, items, columnCount, getKey],
   );
 
-  function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
+  function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
     if (entry.type === "label") return <SectionLabel label={entry.label} action={entry.action} />;
     const halfGap = columnCount > 1 ? spacing[gridGap] / 2 : 0;
     return (

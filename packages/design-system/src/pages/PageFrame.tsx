@@ -15,7 +15,7 @@ const HEADING_SCROLL_OFFSET = 96;
 
 export const IsHeadingScrolledContext = createContext(false);
 
-export interface PageProps {
+export type PageProps = {
   /** A `TitleBar` or a `NavigationBar`, fixed at the top. */
   bar?: ReactNode;
   /** A full-width `Banner`, fixed under the bar. */
@@ -27,18 +27,18 @@ export interface PageProps {
   addButton?: FloatingAddButtonProps;
   /** Fixed at the bottom and kept above the keyboard. */
   footer?: ReactNode;
-}
+};
 
-interface PageScroll {
+type PageScroll = {
   onScroll: NonNullable<ScrollViewProps["onScroll"]>;
   onContentSizeChange: NonNullable<ScrollViewProps["onContentSizeChange"]>;
   /** The padding that keeps the last content clear of the safe area and the add button. */
   paddingBottom: number;
-}
+};
 
-interface PageFrameProps extends PageProps {
+type PageFrameProps = PageProps & {
   renderContent: (scroll: PageScroll) => ReactNode;
-}
+};
 
 export function PageFrame({
   bar,
@@ -62,7 +62,10 @@ export function PageFrame({
   const controlCount = [addButton, footer].filter(Boolean).length;
   useToastClearance(isTabRoot ? null : controlCount * BOTTOM_CONTROL_HEIGHT);
 
-  const interpolateScroll = (outputRange: number[], endOffset: number) =>
+  const interpolateScroll = (
+    outputRange: number[],
+    endOffset: number,
+  ): Animated.AnimatedInterpolation<number> =>
     scrollOffset.interpolate({ inputRange: [0, endOffset], outputRange, extrapolate: "clamp" });
 
   return (

@@ -4,7 +4,7 @@ import { Text } from "../primitives/Text";
 import { spacing } from "../theme/metrics";
 import { useIsLargeText } from "../theme/typography";
 
-interface PageHeadingProps {
+type PageHeadingProps = {
   title: string;
   subtitle?: ReactNode;
   /** Rendered after the subtitle, as a rating is. */
@@ -14,7 +14,7 @@ interface PageHeadingProps {
   /** Rendered above the title, as a large countdown is. */
   overline?: ReactNode;
   trailing?: ReactNode;
-}
+};
 
 /** The first content of a pushed page. */
 export function PageHeading(props: PageHeadingProps): ReactElement {

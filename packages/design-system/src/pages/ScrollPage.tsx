@@ -5,11 +5,12 @@ import { type Spacing, sizes, spacing } from "../theme/metrics";
 import { PageFrame, type PageProps } from "./PageFrame";
 import { type RefreshProps, useRefreshControl } from "./useRefreshControl";
 
-interface ScrollPageProps extends PageProps, RefreshProps {
-  /** The space between children. */
-  gap?: Spacing;
-  children: ReactNode;
-}
+type ScrollPageProps = PageProps &
+  RefreshProps & {
+    /** The space between children. */
+    gap?: Spacing;
+    children: ReactNode;
+  };
 
 export function ScrollPage({
   onRefresh,

@@ -9,18 +9,18 @@ import { Touchable } from "../primitives/Touchable";
 import { sizes, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 
-interface Tab<Key> {
+type Tab<Key> = {
   key: Key;
   label: string;
   icon: LucideIcon;
   badgeCount?: number;
-}
+};
 
-interface TabBarProps<Key> {
+type TabBarProps<Key> = {
   tabs: readonly Tab<Key>[];
   selectedKey: Key | undefined;
   onSelect: (key: Key) => void;
-}
+};
 
 export function TabBar<Key extends string>({
   tabs,

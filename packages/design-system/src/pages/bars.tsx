@@ -10,7 +10,7 @@ import { IsHeadingScrolledContext } from "./PageFrame";
 /** False entries are skipped, so that an action can be written as `condition && action`. */
 type BarActionList = readonly (IconActionProps | false)[];
 
-function BarActions({ actions = [] }: { actions?: BarActionList }) {
+function BarActions({ actions = [] }: { actions?: BarActionList }): ReactElement {
   return (
     <View style={styles.actions}>
       {actions.map((action) => action && <IconAction key={action.label} {...action} />)}
@@ -18,11 +18,11 @@ function BarActions({ actions = [] }: { actions?: BarActionList }) {
   );
 }
 
-interface TitleBarProps {
+type TitleBarProps = {
   title: string;
   eyebrow?: string;
   actions?: BarActionList;
-}
+};
 
 /** The bar of a tab's root page. */
 export function TitleBar({ title, eyebrow, actions }: TitleBarProps): ReactElement {
@@ -43,7 +43,7 @@ export function TitleBar({ title, eyebrow, actions }: TitleBarProps): ReactEleme
   );
 }
 
-interface NavigationBarProps {
+type NavigationBarProps = {
   onBack: () => void;
   title?: string;
   /** Shown once the page's own heading has scrolled out of view. */
@@ -51,7 +51,7 @@ interface NavigationBarProps {
   /** Rendered between the back button and the title, as a chat's avatar is. */
   leading?: ReactNode;
   actions?: BarActionList;
-}
+};
 
 /** The bar of a pushed page. */
 export function NavigationBar({

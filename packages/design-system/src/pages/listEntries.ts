@@ -1,11 +1,11 @@
 import type { TextAction } from "../content/SectionLabel";
 
-export interface ListSection<Item> {
+export type ListSection<Item> = {
   key: string;
   label?: string;
   action?: TextAction;
   items: readonly Item[];
-}
+};
 
 export type ListEntry<Item> =
   | { type: "label"; key: string; label: string; action?: TextAction }

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 import { useTheme } from "../theme/theme";
 
-export interface RefreshProps {
+export type RefreshProps = {
   /** Enables pull to refresh. The indicator stays until the returned promise settles. */
   onRefresh?: () => Promise<unknown>;
-}
+};
 
 export function useRefreshControl(
   onRefresh: RefreshProps["onRefresh"],

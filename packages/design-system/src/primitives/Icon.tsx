@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { getToneColor, type Tone } from "../theme/colors";
 import { useTheme } from "../theme/theme";
 
-interface IconProps {
+type IconProps = {
   icon: LucideIcon;
   size?: number;
   tone?: Tone;
@@ -13,7 +13,7 @@ interface IconProps {
   isFilled?: boolean;
   /** Without `label`, the icon is hidden from screen readers. */
   label?: string;
-}
+};
 
 export function Icon({
   icon: Glyph,

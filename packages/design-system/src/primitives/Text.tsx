@@ -4,11 +4,11 @@ import { getToneColor, type Tone } from "../theme/colors";
 import { useTheme } from "../theme/theme";
 import { type TextVariant, textVariants } from "../theme/typography";
 
-interface TextProps extends NativeTextProps {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   tone?: Tone;
   align?: "center" | "right";
-}
+};
 
 const IsNestedContext = createContext(false);
 

@@ -2,15 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, type ViewProps } from "react-native";
 import { useTheme } from "../theme/theme";
 
-interface TouchableProps
-  extends Omit<PressableProps, "style" | "children" | "onPress" | "disabled"> {
+type TouchableProps = Omit<PressableProps, "style" | "children" | "onPress" | "disabled"> & {
   onPress: () => void;
   /** "highlight" suits transparent controls, and "dim" suits filled ones. */
   feedback?: "dim" | "highlight";
   isDisabled?: boolean;
   style?: ViewProps["style"];
   children: ReactNode;
-}
+};
 
 /** A pressable with the button role and a pressed state. `onPress` receives no event. */
 export function Touchable({

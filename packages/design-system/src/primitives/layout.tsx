@@ -4,7 +4,7 @@ import { BaseDivider, BaseHStack, BaseVStack } from "../gluestack";
 import { type Spacing, spacing } from "../theme/metrics";
 import { useTheme } from "../theme/theme";
 
-interface StackProps {
+type StackProps = {
   gap?: Spacing;
   align?: ViewStyle["alignItems"];
   justify?: ViewStyle["justifyContent"];
@@ -12,7 +12,7 @@ interface StackProps {
   isFlexible?: boolean;
   style?: ViewProps["style"];
   children: ReactNode;
-}
+};
 
 function buildFlexStyle({ gap = "none", align, justify, isFlexible }: StackProps): ViewStyle {
   return {

@@ -23,7 +23,7 @@ const metrics = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-function Providers({ children }: { children: ReactNode }) {
+function Providers({ children }: { children: ReactNode }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={metrics}>
       <DesignSystemProvider colorScheme="light" labels={labels}>

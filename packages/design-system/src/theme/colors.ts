@@ -1,6 +1,6 @@
 export type ColorScheme = "light" | "dark";
 
-export interface Colors {
+export type Colors = {
   background: string;
   surface: string;
   raisedSurface: string;
@@ -20,7 +20,7 @@ export interface Colors {
   backdrop: string;
   shadow: string;
   switchThumb: string;
-}
+};
 
 export const colorsByScheme: Record<ColorScheme, Colors> = {
   dark: {

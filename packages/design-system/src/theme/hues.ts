@@ -5,10 +5,10 @@ const FILL_RATIO = 0.18;
 
 export type Hue = (typeof hueNames)[number];
 
-export interface HueColors {
+export type HueColors = {
   foreground: string;
   fill: string;
-}
+};
 
 const foregroundsByHue: Record<Hue, Record<ColorScheme, string>> = {
   rose: { dark: "#F4A0B9", light: "#9B2C55" },
@@ -31,7 +31,8 @@ export function getHueForId(id: string): Hue {
 /** The fill is opaque, so that tiles can overlap each other and cover lines. */
 function mixFill(foreground: string, background: string): string {
   const channels = [1, 3, 5].map((offset) => {
-    const readChannel = (color: string) => Number.parseInt(color.slice(offset, offset + 2), 16);
+    const readChannel = (color: string): number =>
+      Number.parseInt(color.slice(offset, offset + 2), 16);
     const mixed = readChannel(foreground) * FILL_RATIO + readChannel(background) * (1 - FILL_RATIO);
     return Math.round(mixed).toString(16).padStart(2, "0");
   });

@@ -3,11 +3,11 @@ import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
 import { type ColorScheme, type Colors, colorsByScheme } from "./colors";
 import { createHues, type Hue, type HueColors } from "./hues";
 
-export interface Theme {
+export type Theme = {
   colorScheme: ColorScheme;
   colors: Colors;
   hues: Record<Hue, HueColors>;
-}
+};
 
 export const themes: Record<ColorScheme, Theme> = {
   light: { colorScheme: "light", colors: colorsByScheme.light, hues: createHues("light") },
