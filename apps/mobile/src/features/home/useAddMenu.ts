@@ -7,7 +7,8 @@ import Lightbulb from "lucide-react-native/icons/lightbulb";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 import { useDateEventSheet } from "../calendar/DateEventSheet";
-import { useIdeaSheet, usePromiseSheet } from "../gifts";
+import { useIdeaSheet } from "../gifts/IdeaSheet";
+import { usePromiseSheet } from "../gifts/PromiseSheet";
 import { usePersonSheet } from "../people/PersonSheet";
 import { useTaskSheet } from "../tasks";
 

@@ -15,7 +15,7 @@ import {
 } from "../../forms";
 import { useToday } from "../../lib/useToday";
 import { useWriter } from "../../sync/hooks";
-import { useOccasionOptions } from "../gifts";
+import { useOccasionOptions } from "../gifts/useOccasionOptions";
 import { FormVisibilityField, visibilitySchema } from "../sharing";
 
 const schema = z.object({

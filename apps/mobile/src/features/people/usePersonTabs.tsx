@@ -12,7 +12,11 @@ import { useRowsBy } from "../../sync/hooks";
 import { DateEventRow } from "../calendar/DateEventRow";
 import { useDateEventSheet } from "../calendar/DateEventSheet";
 import { getNextOccurrence, listUpcomingOccurrences } from "../calendar/occurrences";
-import { filterPromises, IdeaRow, PromiseRow, useIdeaSheet, usePromiseSheet } from "../gifts";
+import { IdeaRow } from "../gifts/IdeaRow";
+import { useIdeaSheet } from "../gifts/IdeaSheet";
+import { PromiseRow } from "../gifts/PromiseRow";
+import { usePromiseSheet } from "../gifts/PromiseSheet";
+import { filterPromises } from "../gifts/promiseFilters";
 
 const IDEA_STATUSES = ["idea", "promised", "given"] as const;
 const PROMISE_GROUPS = ["open", "done"] as const;

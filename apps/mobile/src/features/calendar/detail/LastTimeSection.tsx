@@ -10,7 +10,7 @@ import { joinDetails } from "../../../lib/text";
 import { useFormatters } from "../../../lib/useFormatters";
 import { useToday } from "../../../lib/useToday";
 import { useReplica, useRow } from "../../../sync/hooks";
-import { usePromiseSheet } from "../../gifts";
+import { usePromiseSheet } from "../../gifts/PromiseSheet";
 import { useTaskSheet } from "../../tasks";
 import { getLastTime } from "../occurrenceRecords";
 import type { DateEvent } from "../occurrences";
