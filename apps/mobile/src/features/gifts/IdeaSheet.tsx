@@ -21,7 +21,9 @@ import {
 import { getDisplayHost } from "../../lib/links";
 import { useServices } from "../../services/ServicesContext";
 import { useWriter } from "../../sync/hooks";
-import { applyFallbackTitle, LinkImportStatus, useLinkImport } from "../link-import";
+import { LinkImportStatus } from "../link-import/LinkImportStatus";
+import { applyFallbackTitle } from "../link-import/productFields";
+import { useLinkImport } from "../link-import/useLinkImport";
 import { PersonField } from "../people/PersonField";
 import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
 import { useIsOwnRow, visibilitySchema } from "../sharing";

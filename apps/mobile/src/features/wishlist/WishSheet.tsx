@@ -18,7 +18,9 @@ import {
 } from "../../forms";
 import type { LinkInText } from "../../lib/links";
 import { useRows, useWriter } from "../../sync/hooks";
-import { applyFallbackTitle, LinkImportStatus, useLinkImport } from "../link-import";
+import { LinkImportStatus } from "../link-import/LinkImportStatus";
+import { applyFallbackTitle } from "../link-import/productFields";
+import { useLinkImport } from "../link-import/useLinkImport";
 import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
 import { useCreateWishlist } from "./useWishlists";
 import { DEFAULT_PRIORITY, getPriorityName, type Wish } from "./wishes";

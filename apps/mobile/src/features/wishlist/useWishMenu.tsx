@@ -12,7 +12,7 @@ import { joinDetails, truncateText } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useServices } from "../../services/ServicesContext";
 import { useWriter } from "../../sync/hooks";
-import { useRowCompletion } from "../link-import";
+import { useRowCompletion } from "../link-import/useRowCompletion";
 import { WishSheet } from "./WishSheet";
 import type { Wish } from "./wishes";
 

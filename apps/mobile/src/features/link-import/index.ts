@@ -1,4 +1,0 @@
-export { LinkImportStatus } from "./LinkImportStatus";
-export { applyFallbackTitle } from "./productFields";
-export { useLinkImport } from "./useLinkImport";
-export { useRowCompletion } from "./useRowCompletion";
