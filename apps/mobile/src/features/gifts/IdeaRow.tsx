@@ -9,7 +9,7 @@ import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRow, useRowsBy, useWriter } from "../../sync/hooks";
-import { useParentPhoto } from "../photos";
+import { useParentPhoto } from "../photos/hooks";
 import { useSharedMark } from "../sharing";
 import { createPromise, getPromiseFields } from "./giftWrites";
 import { useIdeaSheet } from "./IdeaSheet";

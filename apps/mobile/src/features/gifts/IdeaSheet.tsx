@@ -25,7 +25,8 @@ import { LinkImportStatus } from "../link-import/LinkImportStatus";
 import { applyFallbackTitle } from "../link-import/productFields";
 import { useLinkImport } from "../link-import/useLinkImport";
 import { PersonField } from "../people/PersonField";
-import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
+import { FormPhotoField } from "../photos/FormPhotoField";
+import { photoChoiceSchema, useSavePhoto } from "../photos/photoChoice";
 import { useIsOwnRow, visibilitySchema } from "../sharing";
 import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
 

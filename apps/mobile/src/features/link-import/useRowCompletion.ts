@@ -3,7 +3,7 @@ import type { NetworkService } from "../../services/network";
 import { useServices } from "../../services/ServicesContext";
 import { useAccount } from "../../session/SessionContext";
 import { listRowsBy } from "../../sync/selectors";
-import { usePhotoLibrary } from "../photos";
+import { usePhotoLibrary } from "../photos/hooks";
 import { fetchProductImage, type Product } from "./fetchProduct";
 import { getProductPatch, hasDetails } from "./productFields";
 import { useProductQueryOptions } from "./useProductQueryOptions";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useIsOnline } from "../../session/hooks";
-import { usePhotoLibrary } from "../photos";
+import { usePhotoLibrary } from "../photos/hooks";
 
 /** The progress of those of `photos` that this phone has yet to upload. */
 export function AlbumUploadStatus({

@@ -4,7 +4,7 @@ import { Image } from "expo-image";
 import ImageIcon from "lucide-react-native/icons/image";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePhotoSource } from "../photos";
+import { usePhotoSource } from "../photos/hooks";
 
 type PhotoFrameProps = {
   photo: Row<"photos"> | undefined;

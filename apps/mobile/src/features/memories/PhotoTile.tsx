@@ -4,7 +4,7 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useUpload } from "../photos";
+import { useUpload } from "../photos/hooks";
 import { PhotoFrame } from "./PhotoFrame";
 
 type PhotoTileProps = { photo: Row<"photos">; label: string; onPress(): void };

@@ -11,7 +11,7 @@ import { useUndoableWrite } from "../../components/useUndoableWrite";
 import { ZoomableImage } from "../../components/ZoomableImage";
 import { useIsOnline } from "../../session/hooks";
 import { useRowsBy, useWriter } from "../../sync/hooks";
-import { usePhotoSource, useUpload } from "../photos";
+import { usePhotoSource, useUpload } from "../photos/hooks";
 import { useIsOwnRow } from "../sharing";
 
 export function PhotoViewerScreen(): ReactElement {

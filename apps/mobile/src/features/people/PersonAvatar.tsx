@@ -1,7 +1,7 @@
 import type { Row } from "@keepdear/api";
 import { Avatar, getHueForId } from "@keepdear/design-system";
 import type { ReactElement } from "react";
-import { useParentPhoto } from "../photos";
+import { useParentPhoto } from "../photos/hooks";
 
 type PersonAvatarProps = { person: Row<"people">; size?: number };
 

@@ -18,7 +18,8 @@ import { useToday } from "../../lib/useToday";
 import { useAccount } from "../../session/SessionContext";
 import { useTable } from "../../sync/hooks";
 import { createPerson, getBirthday, listBirthdayEvents, updatePerson } from "../calendar/birthdays";
-import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
+import { FormPhotoField } from "../photos/FormPhotoField";
+import { photoChoiceSchema, useSavePhoto } from "../photos/photoChoice";
 import { FormVisibilityField, visibilitySchema } from "../sharing";
 import { DEFAULT_CLOSENESS, getBirthdayFields, RELATIONS } from "./personFields";
 

@@ -14,7 +14,7 @@ import { IdeaRow } from "../gifts/IdeaRow";
 import { PromiseRow } from "../gifts/PromiseRow";
 import { PersonAvatar } from "../people/PersonAvatar";
 import { PersonRow } from "../people/PersonRow";
-import { usePhotoSource } from "../photos";
+import { usePhotoSource } from "../photos/hooks";
 import { formatPreference, usePreferenceSheet } from "../preferences";
 import { TaskRow } from "../tasks";
 import { WishRow } from "../wishlist/WishRow";

@@ -21,7 +21,8 @@ import { useRows, useWriter } from "../../sync/hooks";
 import { LinkImportStatus } from "../link-import/LinkImportStatus";
 import { applyFallbackTitle } from "../link-import/productFields";
 import { useLinkImport } from "../link-import/useLinkImport";
-import { FormPhotoField, photoChoiceSchema, useSavePhoto } from "../photos";
+import { FormPhotoField } from "../photos/FormPhotoField";
+import { photoChoiceSchema, useSavePhoto } from "../photos/photoChoice";
 import { useCreateWishlist } from "./useWishlists";
 import { DEFAULT_PRIORITY, getPriorityName, type Wish } from "./wishes";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { getDisplayHost } from "../../lib/links";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
-import { useParentPhoto } from "../photos";
+import { useParentPhoto } from "../photos/hooks";
 import { canBeSplit, getPriorityName, type Wish } from "./wishes";
 
 export function WishTile({ wish, size }: { wish: Wish; size: number }): ReactElement {

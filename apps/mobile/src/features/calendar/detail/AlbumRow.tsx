@@ -5,7 +5,7 @@ import Images from "lucide-react-native/icons/images";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRowsBy } from "../../../sync/hooks";
-import { usePhotoSource } from "../../photos";
+import { usePhotoSource } from "../../photos/hooks";
 
 const THUMBNAIL_SIZE = 56;
 /** This many fit in the row on a 320 pt screen. */
