@@ -69,12 +69,13 @@ export class Replica {
     for (const { sequence } of entries) this.heldSequences.delete(sequence);
   }
 
-  /** Withdraws those of `entries` that are still held. */
-  cancelWrites(entries: readonly QueuedWrite[]): void {
-    for (const entry of entries) {
-      if (this.heldSequences.delete(entry.sequence)) this.queue.removeEntry(entry);
-    }
+  /** Withdraws `entries` if they are still held, and returns the writes that were queued later. */
+  cancelWrites(entries: readonly QueuedWrite[]): QueuedWrite[] {
+    const heldEntries = entries.filter(({ sequence }) => this.heldSequences.delete(sequence));
+    for (const entry of heldEntries) this.queue.removeEntry(entry);
     this.rebuildState();
+    const lastSequence = heldEntries.at(-1)?.sequence ?? Number.POSITIVE_INFINITY;
+    return this.store.getState().unsentWrites.filter(({ sequence }) => sequence > lastSequence);
   }
 
   getNextWrite(): QueuedWrite | undefined {

@@ -177,3 +177,32 @@ describe("a held deletion", () => {
     expect(fixture.server.listRows("people")).toEqual([]);
   });
 });
+
+describe("Undo after a later edit of the same row", () => {
+  test("reverts the held field and keeps the later one", async () => {
+    const device = await fixture.createDevice();
+    const { writer } = device.account;
+    const { id } = writer.createRow("tasks", { title: "Book" });
+    const heldWrites = writer.holdWrites(() => writer.updateRow("tasks", id, { done: true }));
+    writer.updateRow("tasks", id, { title: "Book a table" });
+
+    heldWrites.undo();
+    await device.syncNow();
+
+    expect(fixture.server.listRows("tasks")).toMatchObject([
+      { title: "Book a table", done: false },
+    ]);
+  });
+
+  test("removes a row that the held writes created", async () => {
+    const device = await fixture.createDevice();
+    const { writer } = device.account;
+    const heldWrites = writer.holdWrites(() => writer.createRow("tasks", { title: "Book" }));
+    writer.updateRow("tasks", device.listRows("tasks")[0].id, { done: true });
+
+    heldWrites.undo();
+    await device.syncNow();
+
+    expect(fixture.server.listRows("tasks")).toEqual([]);
+  });
+});

@@ -93,10 +93,16 @@ export class RowWriter {
   /** Like `batchWrites`, but nothing is sent until `release`, `undo` or the next launch. */
   holdWrites(makeWrites: () => void): HeldWrites {
     const { replica, onWritesReady } = this.options;
+    const tablesBefore = replica.getTables();
     const entries = this.collectWrites(makeWrites, { isHeld: true });
+    const tablesAfter = replica.getTables();
     return {
-      undo() {
-        replica.cancelWrites(entries);
+      undo: () => {
+        // A write holds its whole row, so a later one has copied what is being undone.
+        for (const { resource, row } of replica.cancelWrites(entries)) {
+          const rowAfter = tablesAfter[resource].get(row.id);
+          if (rowAfter) this.revertChange(resource, tablesBefore[resource].get(row.id), rowAfter);
+        }
         onWritesReady();
       },
       release() {
@@ -104,6 +110,21 @@ export class RowWriter {
         onWritesReady();
       },
     };
+  }
+
+  /** Reverses the change from `rowBefore` to `rowAfter`, except in fields edited since. */
+  private revertChange(resource: ResourceName, rowBefore: Row | undefined, rowAfter: Row): void {
+    const currentRow = this.getRow(resource, rowAfter.id);
+    if (!currentRow) return;
+    if (!rowBefore) {
+      this.deleteRow(resource, rowAfter.id);
+      return;
+    }
+    const revertedFields = Object.entries(rowBefore).filter(([field, value]) => {
+      const valueAfter = Reflect.get(rowAfter, field);
+      return value !== valueAfter && valueAfter === Reflect.get(currentRow, field);
+    });
+    this.updateRow(resource, rowAfter.id, Object.fromEntries(revertedFields));
   }
 
   /** Includes the earlier writes of the active batch. */

@@ -61,7 +61,9 @@ function TaskSheet({ task, preset = {} }: TaskSheetProps): ReactElement {
   const isAssignedToPartner = useWatch({ control, name: "assigneeId" }) === partner?.id;
 
   function saveTask(values: z.output<typeof schema>, changes: Partial<typeof values>): void {
-    const sharing = isAssignedToPartner && !goal ? ({ visibility: "shared" } as const) : {};
+    // Only a new assignment shares: another phone can unshare the task while this sheet is open.
+    const isNewlyAssigned = isAssignedToPartner && (!task || "assigneeId" in changes);
+    const sharing = isNewlyAssigned && !goal ? ({ visibility: "shared" } as const) : {};
     if (task) writer.updateRow("tasks", task.id, { ...changes, ...sharing });
     else writer.createRow("tasks", { ...preset, ...values, ...sharing });
   }
