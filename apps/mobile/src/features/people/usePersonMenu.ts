@@ -6,7 +6,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { useAccount } from "../../session/SessionContext";
-import { usePreferenceShareSheet } from "../preferences";
+import { usePreferenceShareSheet } from "../preferences/PreferenceShareSheet";
 import { useIsOwnRow } from "../sharing";
 import { describeDeletion } from "./describeDeletion";
 import { usePersonSheet } from "./PersonSheet";

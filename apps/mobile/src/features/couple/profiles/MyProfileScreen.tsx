@@ -10,7 +10,7 @@ import { BackBar } from "../../../components/BackBar";
 import { SyncBanner } from "../../../components/SyncBanner";
 import type { Partner } from "../../../session/hooks";
 import { usePullToRefresh, useReplica } from "../../../sync/hooks";
-import { PreferenceGroups } from "../../preferences";
+import { PreferenceGroups } from "../../preferences/PreferenceGroups";
 import { PartnerGate } from "../PartnerGate";
 import { ProfileHeading } from "./ProfileHeading";
 import { ProfileSheet, useOwnProfile } from "./ProfileSheet";

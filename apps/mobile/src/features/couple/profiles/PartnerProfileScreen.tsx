@@ -19,7 +19,7 @@ import { BackBar } from "../../../components/BackBar";
 import { RequestState } from "../../../components/RequestState";
 import type { Partner } from "../../../session/hooks";
 import { useAccount } from "../../../session/SessionContext";
-import { ReadOnlyPreferenceGroups } from "../../preferences";
+import { ReadOnlyPreferenceGroups } from "../../preferences/PreferenceGroups";
 import { PartnerGate } from "../PartnerGate";
 import { ProfileHeading } from "./ProfileHeading";
 
