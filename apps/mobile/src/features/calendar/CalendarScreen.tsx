@@ -21,7 +21,7 @@ import { addMonths, type CalendarDate } from "../../lib/calendarDate";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useIsFirstLoad, usePullToRefresh } from "../../sync/hooks";
-import { NotificationsOffBanner } from "../reminders";
+import { NotificationsOffBanner } from "../reminders/NotificationsOffBanner";
 import { DateEventRow } from "./DateEventRow";
 import { useDateEventSheet } from "./DateEventSheet";
 import { MonthGrid } from "./MonthGrid";

@@ -14,7 +14,8 @@ import { BackBar } from "../../components/BackBar";
 import { getDateInTimeZone } from "../../lib/calendarDate";
 import { useFormatters } from "../../lib/useFormatters";
 import { useServices } from "../../services/ServicesContext";
-import { NotificationsOffBanner, useReminderStatus } from "../reminders";
+import { useReminderStatus } from "../reminders/hooks";
+import { NotificationsOffBanner } from "../reminders/NotificationsOffBanner";
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();

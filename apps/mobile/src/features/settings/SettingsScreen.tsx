@@ -23,7 +23,7 @@ import { CurrencySheet } from "../../forms";
 import { useDefaultCurrency } from "../../lib/useDefaultCurrency";
 import { useDeviceSetting } from "../../lib/useDeviceSetting";
 import { useUser } from "../../session/hooks";
-import { useReminderStatus } from "../reminders";
+import { useReminderStatus } from "../reminders/hooks";
 import { ExportSheet } from "./ExportSheet";
 import { LeaveRows } from "./LeaveRows";
 import { NameSheet } from "./NameSheet";
