@@ -7,7 +7,7 @@ import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRow } from "../../sync/hooks";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 import { DateCountdown } from "./DateCountdown";
 import { useDateEventSheet } from "./DateEventSheet";
 import { EventMark } from "./EventMark";

@@ -19,7 +19,8 @@ import { useToday } from "../../lib/useToday";
 import { useAccount } from "../../session/SessionContext";
 import { useReplica } from "../../sync/hooks";
 import { PersonField } from "../people/PersonField";
-import { FormVisibilityField, useIsOwnRow } from "../sharing";
+import { FormVisibilityField } from "../sharing/FormVisibilityField";
+import { useIsOwnRow } from "../sharing/visibility";
 import { createDateEvent, deleteDateEvent, listBirthdayEvents, updateDateEvent } from "./birthdays";
 import {
   createDateEventSchema,

@@ -9,7 +9,7 @@ import {
 import { i18n } from "../../i18n/i18n";
 import { type CalendarDate, setYear, UNKNOWN_YEAR } from "../../lib/calendarDate";
 import type { Tables } from "../../sync/tables";
-import { visibilitySchema } from "../sharing";
+import { visibilitySchema } from "../sharing/visibility";
 import { getBirthdayTitle, isBirthdayEvent, listBirthdayEvents } from "./birthdays";
 import { type DateEvent, MAX_REMINDER_DAYS } from "./occurrences";
 

@@ -3,7 +3,9 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { FieldBinding } from "../../forms";
 import { useRow } from "../../sync/hooks";
-import { FormVisibilityField, useIsOwnRow, type Visibility, VisibilityNote } from "../sharing";
+import { FormVisibilityField } from "../sharing/FormVisibilityField";
+import { VisibilityNote } from "../sharing/VisibilityNote";
+import { useIsOwnRow, type Visibility } from "../sharing/visibility";
 
 type GiftVisibilityFieldProps<Values extends FieldValues> = FieldBinding<Values, Visibility> & {
   row: { ownerId: string; visibility: Visibility } | undefined;

@@ -10,7 +10,7 @@ import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRow, useRowsBy, useWriter } from "../../sync/hooks";
 import { useParentPhoto } from "../photos/hooks";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 import { createPromise, getPromiseFields } from "./giftWrites";
 import { useIdeaSheet } from "./IdeaSheet";
 import { type Occasion, proposeOccasion } from "./occasions";

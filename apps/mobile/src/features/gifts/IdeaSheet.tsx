@@ -27,7 +27,7 @@ import { useLinkImport } from "../link-import/useLinkImport";
 import { PersonField } from "../people/PersonField";
 import { FormPhotoField } from "../photos/FormPhotoField";
 import { photoChoiceSchema, useSavePhoto } from "../photos/photoChoice";
-import { useIsOwnRow, visibilitySchema } from "../sharing";
+import { useIsOwnRow, visibilitySchema } from "../sharing/visibility";
 import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
 
 const schema = z

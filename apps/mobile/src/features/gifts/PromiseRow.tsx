@@ -8,7 +8,7 @@ import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
 import { useRow, useWriter } from "../../sync/hooks";
 import { PersonAvatar } from "../people/PersonAvatar";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 import { setPromiseGiven } from "./giftWrites";
 import { usePromiseSheet } from "./PromiseSheet";
 

@@ -21,7 +21,7 @@ import {
 import { useToday } from "../../lib/useToday";
 import { useRows, useWriter } from "../../sync/hooks";
 import { PersonField } from "../people/PersonField";
-import { useIsOwnRow, visibilitySchema } from "../sharing";
+import { useIsOwnRow, visibilitySchema } from "../sharing/visibility";
 import { GiftVisibilityField, useForcedVisibility } from "./GiftVisibilityField";
 import { createPromise, deletePromise } from "./giftWrites";
 import { type Occasion, proposeOccasion } from "./occasions";

@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { BackBar, goBack } from "../../components/BackBar";
 import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { useRowsBy } from "../../sync/hooks";
-import { useIsOwnRow } from "../sharing";
+import { useIsOwnRow } from "../sharing/visibility";
 import { GoalSheet } from "./GoalSheet";
 import { SpendingSheet } from "./SpendingSheet";
 import { StageSheet } from "./StageSheet";

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useUndoableWrite } from "../../components/useUndoableWrite";
 import { useWriter } from "../../sync/hooks";
-import { useIsOwnRow } from "../sharing";
+import { useIsOwnRow } from "../sharing/visibility";
 import { GoalIdeaSheet } from "./GoalIdeaSheet";
 import { convertIdeaToTask } from "./goalWrites";
 

@@ -6,7 +6,8 @@ import { useUndoableWrite } from "../../components/useUndoableWrite";
 import { FormSheet, FormTextField, noteSchema, useSchemaForm } from "../../forms";
 import { i18n } from "../../i18n/i18n";
 import { useWriter } from "../../sync/hooks";
-import { useIsOwnRow, VisibilityNote } from "../sharing";
+import { VisibilityNote } from "../sharing/VisibilityNote";
+import { useIsOwnRow } from "../sharing/visibility";
 
 const schema = z.object({
   text: noteSchema.min(1, { error: () => i18n.t("forms.errors.required") }),

@@ -15,7 +15,8 @@ import {
   useSchemaForm,
 } from "../../forms";
 import { useWriter } from "../../sync/hooks";
-import { FormVisibilityField, visibilitySchema } from "../sharing";
+import { FormVisibilityField } from "../sharing/FormVisibilityField";
+import { visibilitySchema } from "../sharing/visibility";
 
 const schema = z.object({
   title: titleSchema,

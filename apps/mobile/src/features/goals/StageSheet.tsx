@@ -5,7 +5,8 @@ import { z } from "zod";
 import { useUndoableWrite } from "../../components/useUndoableWrite";
 import { FormSheet, FormTextField, titleSchema, useSchemaForm } from "../../forms";
 import { useRowsBy, useWriter } from "../../sync/hooks";
-import { useIsOwnRow, VisibilityNote } from "../sharing";
+import { VisibilityNote } from "../sharing/VisibilityNote";
+import { useIsOwnRow } from "../sharing/visibility";
 import { getNextStageOrder } from "./goalWrites";
 
 const schema = z.object({ title: titleSchema });

@@ -4,7 +4,7 @@ import { countDaysBetween } from "../../lib/calendarDate";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useToday } from "../../lib/useToday";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 
 /** "By 8 May · 118 days left · Shared". A reached goal is never overdue. */
 export function useGoalDetails(goal: Row<"goals">, isReached: boolean): string {

@@ -15,7 +15,7 @@ import { EventMark } from "../calendar/EventMark";
 import { getLastTime, listOccurrenceRecords, listOpenIdeas } from "../calendar/occurrenceRecords";
 import type { Occurrence } from "../calendar/occurrences";
 import { describeOccurrence } from "../calendar/occurrenceText";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 
 const MARK_SIZE = 56;
 

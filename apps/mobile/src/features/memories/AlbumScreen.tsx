@@ -27,7 +27,7 @@ import type { LocalImage } from "../../services/images";
 import { usePullToRefresh, useRow, useRowsBy } from "../../sync/hooks";
 import { usePhotoLibrary } from "../photos/hooks";
 import { usePhotoPicker } from "../photos/usePhotoPicker";
-import { useIsOwnRow, useSharedMark } from "../sharing";
+import { useIsOwnRow, useSharedMark } from "../sharing/visibility";
 import { AlbumSheet } from "./AlbumSheet";
 import { AlbumUploadStatus } from "./AlbumUploadStatus";
 import { PhotoTile } from "./PhotoTile";

@@ -16,7 +16,8 @@ import {
 import { useToday } from "../../lib/useToday";
 import { useWriter } from "../../sync/hooks";
 import { useOccasionOptions } from "../gifts/useOccasionOptions";
-import { FormVisibilityField, visibilitySchema } from "../sharing";
+import { FormVisibilityField } from "../sharing/FormVisibilityField";
+import { visibilitySchema } from "../sharing/visibility";
 
 const schema = z.object({
   title: titleSchema,

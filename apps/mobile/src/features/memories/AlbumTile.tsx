@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useRowsBy } from "../../sync/hooks";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 import { PhotoFrame } from "./PhotoFrame";
 
 export function AlbumTile({ album }: { album: Row<"albums"> }): ReactElement {

@@ -12,7 +12,7 @@ import { ZoomableImage } from "../../components/ZoomableImage";
 import { useIsOnline } from "../../session/hooks";
 import { useRowsBy, useWriter } from "../../sync/hooks";
 import { usePhotoSource, useUpload } from "../photos/hooks";
-import { useIsOwnRow } from "../sharing";
+import { useIsOwnRow } from "../sharing/visibility";
 
 export function PhotoViewerScreen(): ReactElement {
   const { id, photoId } = useLocalSearchParams<{ id: string; photoId: string }>();

@@ -12,7 +12,7 @@ import { SyncBanner } from "../../components/SyncBanner";
 import { usePullToRefresh, useRow } from "../../sync/hooks";
 import { PreferenceGroups } from "../preferences/PreferenceGroups";
 import { usePreferenceShareSheet } from "../preferences/PreferenceShareSheet";
-import { useIsOwnRow } from "../sharing";
+import { useIsOwnRow } from "../sharing/visibility";
 import { PersonHeading } from "./PersonHeading";
 import { usePersonSheet } from "./PersonSheet";
 import { usePersonMenu } from "./usePersonMenu";

@@ -20,7 +20,8 @@ import { useTable } from "../../sync/hooks";
 import { createPerson, getBirthday, listBirthdayEvents, updatePerson } from "../calendar/birthdays";
 import { FormPhotoField } from "../photos/FormPhotoField";
 import { photoChoiceSchema, useSavePhoto } from "../photos/photoChoice";
-import { FormVisibilityField, visibilitySchema } from "../sharing";
+import { FormVisibilityField } from "../sharing/FormVisibilityField";
+import { visibilitySchema } from "../sharing/visibility";
 import { DEFAULT_CLOSENESS, getBirthdayFields, RELATIONS } from "./personFields";
 
 const schema = z.object({

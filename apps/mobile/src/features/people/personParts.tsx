@@ -6,7 +6,7 @@ import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useReplica } from "../../sync/hooks";
 import { getBirthday } from "../calendar/birthdays";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 
 /** "Parent · 19 January · Shared" */
 export function usePersonSummary(person: Row<"people">): string {

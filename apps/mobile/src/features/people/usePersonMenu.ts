@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useDeleteWithUndo } from "../../components/useDeleteWithUndo";
 import { useAccount } from "../../session/SessionContext";
 import { usePreferenceShareSheet } from "../preferences/PreferenceShareSheet";
-import { useIsOwnRow } from "../sharing";
+import { useIsOwnRow } from "../sharing/visibility";
 import { describeDeletion } from "./describeDeletion";
 import { usePersonSheet } from "./PersonSheet";
 

@@ -7,7 +7,7 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { type FieldBinding, useField } from "../../forms";
 import { useServices } from "../../services/ServicesContext";
-import { useIsOwnRow } from "../sharing";
+import { useIsOwnRow } from "../sharing/visibility";
 import { useParentPhoto } from "./hooks";
 import type { PhotoParent } from "./PhotoLibrary";
 import type { PhotoChoice } from "./photoChoice";

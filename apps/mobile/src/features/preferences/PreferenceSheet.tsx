@@ -17,7 +17,8 @@ import {
 import type { LinkInText } from "../../lib/links";
 import { truncateText } from "../../lib/text";
 import { useRow, useWriter } from "../../sync/hooks";
-import { useIsOwnRow, VisibilityNote } from "../sharing";
+import { VisibilityNote } from "../sharing/VisibilityNote";
+import { useIsOwnRow } from "../sharing/visibility";
 import { formatPreference, type Preference, type PreferenceKind } from "./preference";
 
 type PreferenceValues = Pick<Preference, "label" | "value">;

@@ -6,7 +6,7 @@ import { DueDetails } from "../../components/DueDetails";
 import { useServices } from "../../services/ServicesContext";
 import { usePartner, useUser } from "../../session/hooks";
 import { useRow, useWriter } from "../../sync/hooks";
-import { useSharedMark } from "../sharing";
+import { useSharedMark } from "../sharing/visibility";
 import { useTaskSheet } from "./TaskSheet";
 
 const ASSIGNEE_AVATAR_SIZE = 26;

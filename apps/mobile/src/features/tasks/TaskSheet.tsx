@@ -17,7 +17,9 @@ import {
 } from "../../forms";
 import { usePartner, useUser } from "../../session/hooks";
 import { useRow, useRowsBy, useWriter } from "../../sync/hooks";
-import { FormVisibilityField, useIsOwnRow, VisibilityNote, visibilitySchema } from "../sharing";
+import { FormVisibilityField } from "../sharing/FormVisibilityField";
+import { VisibilityNote } from "../sharing/VisibilityNote";
+import { useIsOwnRow, visibilitySchema } from "../sharing/visibility";
 
 const NO_ASSIGNEE = "";
 

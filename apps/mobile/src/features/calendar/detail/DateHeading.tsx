@@ -8,7 +8,7 @@ import { useFormatters } from "../../../lib/useFormatters";
 import { useToday } from "../../../lib/useToday";
 import { usePartner } from "../../../session/hooks";
 import { useRow } from "../../../sync/hooks";
-import { useSharedMark } from "../../sharing";
+import { useSharedMark } from "../../sharing/visibility";
 import { CountdownLine } from "../CountdownLine";
 import { EventMark } from "../EventMark";
 import type { Occurrence } from "../occurrences";

@@ -12,7 +12,7 @@ import { useToday } from "../../../lib/useToday";
 import { usePullToRefresh, useReplica, useRow } from "../../../sync/hooks";
 import { IdeaRow } from "../../gifts/IdeaRow";
 import { useIdeaSheet } from "../../gifts/IdeaSheet";
-import { useIsOwnRow } from "../../sharing";
+import { useIsOwnRow } from "../../sharing/visibility";
 import { TaskRow, useTaskSheet } from "../../tasks";
 import { useDateEventSheet, useDeleteDateEvent } from "../DateEventSheet";
 import { listOccurrenceRecords, listOpenIdeas } from "../occurrenceRecords";

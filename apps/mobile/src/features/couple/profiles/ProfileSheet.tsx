@@ -14,7 +14,7 @@ import {
 import { useUser } from "../../../session/hooks";
 import { useRow, useWriter } from "../../../sync/hooks";
 import { DEFAULT_CLOSENESS, getBirthdayFields } from "../../people/personFields";
-import { VisibilityNote } from "../../sharing";
+import { VisibilityNote } from "../../sharing/VisibilityNote";
 
 const schema = z.object({ name: titleSchema, birthday: optionalPartialDateSchema });
 

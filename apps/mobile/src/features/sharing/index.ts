@@ -1,3 +1,0 @@
-export { FormVisibilityField } from "./FormVisibilityField";
-export { VisibilityNote } from "./VisibilityNote";
-export { useIsOwnRow, useSharedMark, type Visibility, visibilitySchema } from "./visibility";
