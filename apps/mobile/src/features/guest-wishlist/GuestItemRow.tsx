@@ -144,6 +144,7 @@ function ItemActions({ entry, actions, isDisabled }: ActionProps): ReactElement 
       label: t(`guestWishlist.actions.${status === "cancelled" ? "dismiss" : cancelAction}`, {
         amount: formatMoney(amount ?? 0, currency),
       }),
+      isLoading: actions.pendingCancelToken === cancelToken,
       onPress: () => actions.cancelReservation(reservation),
     };
   });

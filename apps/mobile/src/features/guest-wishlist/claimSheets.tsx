@@ -57,7 +57,7 @@ export function ReserveSheet({
   const form = useSchemaForm(reservationSchema, { guestName, guestEmail: "" });
 
   async function submitReservation(values: z.output<typeof reservationSchema>): Promise<void> {
-    await client.reserveItem(item.id, { ...values, idempotencyKey }).finally(reloadList);
+    await client.submitClaim({ ...values, itemId: item.id, idempotencyKey }).finally(reloadList);
     showToast({ message: t("guestWishlist.reserve.done") });
   }
 
@@ -106,9 +106,15 @@ export function PledgeSheet({
     note: "",
   });
 
-  async function submitPledge({ share, ...values }: z.output<typeof pledgeSchema>): Promise<void> {
-    const request = { ...values, amount: share.amount, idempotencyKey };
-    await client.pledgeAmount(item.id, request).finally(reloadList);
+  async function submitPledge({
+    share,
+    note,
+    ...guest
+  }: z.output<typeof pledgeSchema>): Promise<void> {
+    const pledge = { amount: share.amount, note };
+    await client
+      .submitClaim({ ...guest, itemId: item.id, idempotencyKey, pledge })
+      .finally(reloadList);
     showToast({ message: t("guestWishlist.pledge.done") });
   }
 

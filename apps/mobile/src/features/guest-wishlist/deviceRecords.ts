@@ -2,7 +2,9 @@
 // so the keys hold a hash of each share token instead of the token.
 
 import { v5 as uuidv5 } from "uuid";
+import { z } from "zod";
 import type { KeyValueStorage } from "../../services/storage";
+import { parseStoredValue } from "../../storage/parseStoredValue";
 
 const TOKEN_NAMESPACE = "7c1f0a52-5d0e-4b8a-9f43-2e6b1d9c8a70";
 
@@ -54,5 +56,42 @@ export class CancelTokenStore {
 
   removeToken(cancelToken: string): Promise<void> {
     return this.storage.removeItem(this.prefix + cancelToken);
+  }
+}
+
+const claimSchema = z.object({
+  itemId: z.string(),
+  idempotencyKey: z.string(),
+  guestName: z.string(),
+  guestEmail: z.string().nullable(),
+  /** Absent when the whole gift is reserved. */
+  pledge: z.object({ amount: z.number(), note: z.string() }).optional(),
+});
+
+/** A request for a reservation or a pledge. */
+export type Claim = z.infer<typeof claimSchema>;
+
+/** The claims on one list that this phone has sent and the server has not answered. */
+export class PendingClaimStore {
+  private readonly storage: KeyValueStorage;
+  private readonly prefix: string;
+
+  constructor(storage: KeyValueStorage, shareToken: string) {
+    this.storage = storage;
+    this.prefix = `${getListPrefix(shareToken)}claim/`;
+  }
+
+  async listClaims(): Promise<Claim[]> {
+    const keys = await this.storage.getAllKeys();
+    const entries = await this.storage.multiGet(keys.filter((key) => key.startsWith(this.prefix)));
+    return entries.flatMap(([, text]) => parseStoredValue(text, claimSchema) ?? []);
+  }
+
+  addClaim(claim: Claim): Promise<void> {
+    return this.storage.setItem(this.prefix + claim.idempotencyKey, JSON.stringify(claim));
+  }
+
+  removeClaim(claim: Claim): Promise<void> {
+    return this.storage.removeItem(this.prefix + claim.idempotencyKey);
   }
 }

@@ -66,6 +66,41 @@ describe("the guest view", () => {
     expect(await screen.findByText("Reserved by you")).toBeOnTheScreen();
   });
 
+  test("a reservation whose response was lost is recovered after a restart", async () => {
+    const app = await renderPartnerList();
+    const removeFault = app.server.failRequests("lost_response", {
+      method: "post",
+      path: "/v1/guest",
+    });
+    await reserveGrinder();
+    await screen.findByText(/Can't reach Keepdear/);
+    await advanceTimers(100);
+    removeFault();
+    await app.restart(LINK_PATH);
+    expect(await screen.findByText("Reserved by you")).toBeOnTheScreen();
+  });
+
+  test("a reservation that never reached the server is not made later", async () => {
+    const app = await renderPartnerList();
+    app.server.failRequests("network", { method: "post", path: "/v1/guest", count: 1 });
+    await reserveGrinder();
+    await screen.findByText(/Can't reach Keepdear/);
+    await app.restart(LINK_PATH);
+    expect(await screen.findByRole("button", { name: RESERVE_GRINDER })).toBeOnTheScreen();
+    expect(screen.queryByText("Reserved by you")).toBeNull();
+  });
+
+  test("a slow cancellation marks its button as busy", async () => {
+    const { server } = await renderPartnerList();
+    await reserveGrinder();
+    await pressControl("Cancel reservation, Espresso grinder");
+    server.delayRequests(10_000, { path: "/v1/guest/cancellations" });
+    await pressControl("Yes, cancel it");
+    expect(
+      await screen.findByRole("button", { name: /^Cancel reservation/, busy: true }),
+    ).toBeOnTheScreen();
+  });
+
   test("another guest's reservation appears without a refresh", async () => {
     const app = await renderPartnerList();
     await screen.findByText("Espresso grinder");

@@ -1,4 +1,5 @@
 import { useConfirm, useSheet } from "@keepdear/design-system";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useShowError } from "../../components/useShowError";
 import { type ClaimContext, PledgeSheet, ReserveSheet } from "./claimSheets";
@@ -8,6 +9,8 @@ export type GuestActions = {
   reserveItem(item: GuestItem): void;
   pledgeAmount(item: GuestItem): void;
   cancelReservation(reservation: Reservation): Promise<void>;
+  /** The cancel token of the cancellation that is in flight. */
+  pendingCancelToken: string | null;
 };
 
 export function useGuestActions(context: ClaimContext): GuestActions {
@@ -15,6 +18,13 @@ export function useGuestActions(context: ClaimContext): GuestActions {
   const openSheet = useSheet();
   const confirm = useConfirm();
   const showError = useShowError();
+  const cancellation = useMutation({
+    async mutationFn(reservation: Reservation) {
+      await context.client.cancelReservation(reservation);
+      await context.reloadList();
+    },
+    onError: showError,
+  });
 
   function confirmCancellation({ mode, item }: Reservation): Promise<boolean> {
     return confirm({
@@ -30,12 +40,8 @@ export function useGuestActions(context: ClaimContext): GuestActions {
     pledgeAmount: (item) => openSheet(() => <PledgeSheet item={item} {...context} />),
     async cancelReservation(reservation) {
       if (reservation.status !== "cancelled" && !(await confirmCancellation(reservation))) return;
-      try {
-        await context.client.cancelReservation(reservation);
-        await context.reloadList();
-      } catch (error) {
-        showError(error);
-      }
+      cancellation.mutate(reservation);
     },
+    pendingCancelToken: cancellation.isPending ? cancellation.variables.cancelToken : null,
   };
 }
