@@ -26,7 +26,7 @@ async function sendMessage(page: Page, body: string): Promise<void> {
   await pressButton(page, "Send");
 }
 
-test("two accounts link by code, one pays, and both get the chat", async ({
+test("acceptance check 9: two accounts link by code, one pays, and both get the chat", async ({
   page: inviterPage,
   server,
   openApp,
@@ -76,7 +76,11 @@ test("two accounts link by code, one pays, and both get the chat", async ({
   });
 });
 
-test("a code used after 24 hours reads Code expired", async ({ page, server, openApp }) => {
+test("acceptance check 10: a code used after 24 hours reads Code expired", async ({
+  page,
+  server,
+  openApp,
+}) => {
   const code = await createInviteCode(await signIn(server));
   await runSql(
     server.databaseUrl,
@@ -88,7 +92,7 @@ test("a code used after 24 hours reads Code expired", async ({ page, server, ope
   await expect(page.getByText("Code expired")).toBeVisible();
 });
 
-test("the partner sees edits live, and loses the shared dates after unlinking", async ({
+test("acceptance check 12: the partner sees edits live, and loses the shared dates after unlinking", async ({
   page: ownerPage,
   server,
   openApp,

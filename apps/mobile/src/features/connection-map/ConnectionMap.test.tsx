@@ -14,7 +14,7 @@ async function openMap() {
   return app;
 }
 
-test("the line to a person of closeness 5 is thicker than that to one of closeness 1", async () => {
+test("acceptance check 2: the line to a person of closeness 5 is thicker than that to one of closeness 1", async () => {
   const { seeded } = await openMap();
 
   expect(screen.getByTestId(`line-${seeded.mum.id}`)).toHaveStyle({ height: 6 });

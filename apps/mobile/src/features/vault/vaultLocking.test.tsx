@@ -27,7 +27,7 @@ async function listTemporaryUris({ services }: RenderedApp<unknown>): Promise<st
   return (await services.files.listAllUris()).filter((uri) => uri.includes("/temporary/"));
 }
 
-test("after backgrounding, the vault asks for biometrics before showing the document", async () => {
+test("acceptance check 8: after backgrounding, the vault asks for biometrics before showing the document", async () => {
   const { services } = await renderVault();
   await screen.findByText("My passport");
   const prompt = Promise.withResolvers<AuthenticationResult>();
