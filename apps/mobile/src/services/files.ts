@@ -1,7 +1,7 @@
 /**
  * - `documents` persists.
  * - `cache` may be purged by the system.
- * - `temporary` is emptied by `clearTemporaryFiles` at each launch.
+ * - `temporary` is emptied by `clearTemporaryFiles` at each launch and when a session ends.
  * - `vault` persists and is excluded from device backups.
  */
 export type FileArea = "documents" | "cache" | "temporary" | "vault";

@@ -8,6 +8,7 @@ import { useReminderScheduling } from "../features/reminders";
 import { useVaultDeletion } from "../features/vault/useVaultDeletion";
 import { useLinkDismissal } from "./useLinkDismissal";
 import { useRefusalToasts } from "./useRefusalToasts";
+import { useTemporaryFileRemoval } from "./useTemporaryFileRemoval";
 
 /** Runs each feature's background work for as long as a user is signed in. */
 export function AccountTasks(): null {
@@ -21,5 +22,6 @@ export function AccountTasks(): null {
   usePurchaseConfirmation();
   useChatLifecycle();
   useOwnedListRecords();
+  useTemporaryFileRemoval();
   return null;
 }

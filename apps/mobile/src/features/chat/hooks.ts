@@ -9,9 +9,14 @@ import { eraseFormerChats } from "./ChatStorage";
 import { Conversation } from "./Conversation";
 import { countUnreadMessages, type Message } from "./messages";
 
-type ChatState = { conversation?: Conversation; lastMessage?: Message; unreadCount: number };
+type ChatState = {
+  conversation?: Conversation;
+  lastMessage?: Message;
+  unreadCount: number;
+  unsentCount: number;
+};
 
-const CLOSED_CHAT: ChatState = { unreadCount: 0 };
+const CLOSED_CHAT: ChatState = { unreadCount: 0, unsentCount: 0 };
 
 const getChatStore = memoizeByInstance((_account: Account) => createStore(() => CLOSED_CHAT));
 
@@ -42,9 +47,13 @@ function openConversation(account: Account, coupleId: string): () => void {
       unreadCount: countUnreadMessages(messages, account.userId, readAt),
     }),
   );
+  const unsubscribeFromOutbox = conversation.outbox.store.subscribe(({ messages }) =>
+    chatStore.setState({ unsentCount: messages.filter(({ isRefused }) => !isRefused).length }),
+  );
   void conversation.open();
   return () => {
     unsubscribe();
+    unsubscribeFromOutbox();
     conversation.close();
     chatStore.setState(CLOSED_CHAT, true);
   };
@@ -61,4 +70,8 @@ export function useLastMessage(): Message | undefined {
 
 export function useUnreadCount(): number {
   return useStore(getChatStore(useAccount()), ({ unreadCount }) => unreadCount);
+}
+
+export function useUnsentMessageCount(): number {
+  return useStore(getChatStore(useAccount()), ({ unsentCount }) => unsentCount);
 }

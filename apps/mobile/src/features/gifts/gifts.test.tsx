@@ -2,7 +2,7 @@ import { linkPartner } from "@keepdear/dev/sample/linkPartner";
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
 import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 function findRow(server, resource, title) {
   return server.listRows(resource).find((row) => row.title === title);
@@ -107,6 +107,30 @@ test.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.getAllByRole("checkbox")).toHaveLength(1);
+});
+
+test("the day on which a gift was given can be edited", async () => {
+  const { server } = await renderApp({
+    path: "/promises",
+    seed: ({ seeder }) =>
+      seeder.addRow("promises", {
+        title: "Robe",
+        dueDate: "2027-01-05",
+        done: true,
+        givenOn: "2027-01-09",
+      }),
+  });
+  await pressControl("Done", "tab");
+  await pressControl(/^Robe/);
+
+  await pressControl(/^Given on/);
+  await fireEvent.changeText(screen.getByTestId("date-picker"), "2027-01-04");
+  await pressControl("Save");
+  await advanceTimers(100);
+
+  expect(server.listRows("promises")).toMatchObject([
+    { dueDate: "2027-01-05", givenOn: "2027-01-04" },
+  ]);
 });
 
 test("an idea for a private person cannot be shared", async () => {

@@ -1,7 +1,15 @@
-import { Row, RowGroup, useConfirm, useSheet, useShowToast } from "@keepdear/design-system";
+import {
+  DelayedSpinner,
+  Row,
+  RowGroup,
+  useConfirm,
+  useSheet,
+  useShowToast,
+} from "@keepdear/design-system";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "../../i18n/getErrorMessage";
+import { useShowError } from "../../components/useShowError";
 import { useCouple, useUser } from "../../session/hooks";
 import { useSessionManager } from "../../session/SessionContext";
 import { IrreversibleActionSheet } from "./IrreversibleActionSheet";
@@ -17,7 +25,11 @@ export function LeaveRows(): ReactElement {
   const unsentCount = useUnsentCount();
   const confirm = useConfirm();
   const openSheet = useSheet();
-  const showToast = useShowToast();
+  const showError = useShowError();
+  const revocation = useMutation({
+    mutationFn: () => sessions.signOutEverywhere(),
+    onError: showError,
+  });
   const unsentWarning =
     unsentCount > 0 && t("settings.signOut.unsentMessage", { count: unsentCount });
   const confirmLabel = t("settings.signOut.action");
@@ -33,9 +45,7 @@ export function LeaveRows(): ReactElement {
     const message = unsentWarning || t("settings.signOut.everywhereMessage");
     if (!(await confirm({ title: t("settings.signOut.everywhereTitle"), message, confirmLabel })))
       return;
-    await sessions
-      .signOutEverywhere()
-      .catch((error) => showToast({ tone: "danger", message: getErrorMessage(error) }));
+    revocation.mutate();
   }
 
   function openDeleteSheet(): void {
@@ -55,7 +65,11 @@ export function LeaveRows(): ReactElement {
   return (
     <RowGroup>
       <Row title={confirmLabel} onPress={signOut} />
-      <Row title={t("settings.signOut.everywhere")} onPress={signOutEverywhere} />
+      <Row
+        title={t("settings.signOut.everywhere")}
+        indicator={revocation.isPending && <DelayedSpinner />}
+        onPress={signOutEverywhere}
+      />
       {partnerName !== undefined && (
         <Row
           title={t("settings.unlink.action", { name: partnerName })}

@@ -127,6 +127,41 @@ test("signing out with an unsent write warns first", async () => {
   expect(await screen.findByText(/1 change is only on this phone/)).toBeOnTheScreen();
 });
 
+test("signing out with an unsent chat message warns first", async () => {
+  const { services } = await renderApp({ path: "/couple/chat", seed: linkPartner });
+  await fillField("Message", "Back at six");
+  await act(() => services.network.setOnline(false));
+  await pressControl("Send");
+  await act(() => router.push("/settings"));
+
+  await pressControl("Sign out");
+
+  expect(await screen.findByText(/1 change is only on this phone/)).toBeOnTheScreen();
+});
+
+test("signing out removes the exported file", async () => {
+  const app = await renderApp({ path: "/settings" });
+  await pressControl(/^Export your data/);
+  await pressControl("Create export");
+  await waitFor(() => expect(app.services.sharing.sharedFiles).toHaveLength(1));
+
+  await pressControl("Sign out");
+
+  await waitFor(() => expect(app.getPathname()).toBe("/sign-in"));
+  expect(await app.services.files.listAllUris()).toEqual([]);
+});
+
+test("a slow sign-out everywhere shows a spinner", async () => {
+  const { server } = await renderApp({ path: "/settings" });
+  server.delayRequests(10_000, { method: "delete" });
+  await pressControl("Sign out everywhere");
+  await screen.findByText("Sign out on every phone?");
+
+  await pressControl("Sign out");
+
+  expect(await screen.findByLabelText("Loading", {}, { timeout: 3_000 })).toBeOnTheScreen();
+});
+
 test("signing out everywhere asks the server to revoke every session", async () => {
   const app = await renderApp({ path: "/settings" });
   await pressControl("Sign out everywhere");

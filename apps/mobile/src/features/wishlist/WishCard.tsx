@@ -33,6 +33,7 @@ export function WishCard({ wish, onPress }: { wish: Wish; onPress(): void }): Re
             source={photo}
             alt=""
             recyclingKey={wish.id}
+            cachePolicy="memory"
             transition={durationsMs.fast}
             style={StyleSheet.absoluteFill}
           />

@@ -93,13 +93,6 @@ function WithdrawButton(): ReactElement {
   const showError = useShowError();
   const withdrawal = useMutation({
     async mutationFn() {
-      const isConfirmed = await confirm({
-        title: t("couple.withdraw.title"),
-        message: t("couple.withdraw.message"),
-        confirmLabel: t("couple.withdraw.confirm"),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
       // The same route unlinks, and the partner may have joined since this page rendered.
       const couple = await api.request("get", "/v1/couple", {});
       if (!couple.partner) await api.request("delete", "/v1/couple", {});
@@ -107,12 +100,23 @@ function WithdrawButton(): ReactElement {
     },
     onError: showError,
   });
+
+  async function confirmWithdrawal(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t("couple.withdraw.title"),
+      message: t("couple.withdraw.message"),
+      confirmLabel: t("couple.withdraw.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) withdrawal.mutate();
+  }
+
   return (
     <Button
       variant="dangerText"
       label={t("couple.withdraw.action")}
-      isDisabled={withdrawal.isPending}
-      onPress={withdrawal.mutate}
+      isLoading={withdrawal.isPending}
+      onPress={confirmWithdrawal}
     />
   );
 }
