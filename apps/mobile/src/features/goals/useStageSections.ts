@@ -2,7 +2,7 @@ import type { Row } from "@keepdear/api";
 import type { ListSection } from "@keepdear/design-system";
 import { useTranslation } from "react-i18next";
 import { useRowsBy } from "../../sync/hooks";
-import { useTaskSheet } from "../tasks";
+import { useTaskSheet } from "../tasks/TaskSheet";
 import { getProgress } from "./goalProgress";
 import { sortStages } from "./goalWrites";
 

@@ -31,7 +31,7 @@ import { useUnreadCount } from "../chat/hooks";
 import { PromiseRow } from "../gifts/PromiseRow";
 import { filterPromises } from "../gifts/promiseFilters";
 import { usePersonSheet } from "../people/PersonSheet";
-import { TaskRow } from "../tasks";
+import { TaskRow } from "../tasks/TaskRow";
 import { groupHomeTasks } from "./homeTasks";
 import { NextDateCard } from "./NextDateCard";
 import { NextSteps } from "./NextSteps";

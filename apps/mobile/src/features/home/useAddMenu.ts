@@ -10,7 +10,7 @@ import { useDateEventSheet } from "../calendar/DateEventSheet";
 import { useIdeaSheet } from "../gifts/IdeaSheet";
 import { usePromiseSheet } from "../gifts/PromiseSheet";
 import { usePersonSheet } from "../people/PersonSheet";
-import { useTaskSheet } from "../tasks";
+import { useTaskSheet } from "../tasks/TaskSheet";
 
 export function useAddMenu(): () => void {
   const { t } = useTranslation();

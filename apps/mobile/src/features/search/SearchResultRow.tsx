@@ -17,7 +17,7 @@ import { PersonRow } from "../people/PersonRow";
 import { usePhotoSource } from "../photos/hooks";
 import { usePreferenceSheet } from "../preferences/PreferenceSheet";
 import { formatPreference } from "../preferences/preference";
-import { TaskRow } from "../tasks";
+import { TaskRow } from "../tasks/TaskRow";
 import { WishRow } from "../wishlist/WishRow";
 import { WishSheet } from "../wishlist/WishSheet";
 import type { SearchResult } from "./searchIndex";

@@ -11,7 +11,7 @@ import { useFormatters } from "../../../lib/useFormatters";
 import { useToday } from "../../../lib/useToday";
 import { useReplica, useRow } from "../../../sync/hooks";
 import { usePromiseSheet } from "../../gifts/PromiseSheet";
-import { useTaskSheet } from "../../tasks";
+import { useTaskSheet } from "../../tasks/TaskSheet";
 import { getLastTime } from "../occurrenceRecords";
 import type { DateEvent } from "../occurrences";
 import { AlbumRow } from "./AlbumRow";

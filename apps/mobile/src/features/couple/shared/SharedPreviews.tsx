@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Partner } from "../../../session/hooks";
 import { DateEventRow } from "../../calendar/DateEventRow";
-import { TaskRow } from "../../tasks";
+import { TaskRow } from "../../tasks/TaskRow";
 import { useAddSharedDate, useAddSharedTask, useSharedOccurrences, useSharedTasks } from "./hooks";
 
 const PREVIEW_ROW_COUNT = 3;

@@ -6,7 +6,7 @@ import { BackBar } from "../../../components/BackBar";
 import { SyncBanner } from "../../../components/SyncBanner";
 import { type Partner, useUser } from "../../../session/hooks";
 import { useIsFirstLoad, usePullToRefresh } from "../../../sync/hooks";
-import { TaskRow } from "../../tasks";
+import { TaskRow } from "../../tasks/TaskRow";
 import { PartnerGate } from "../PartnerGate";
 import { useAddSharedTask, useSharedTasks } from "./hooks";
 

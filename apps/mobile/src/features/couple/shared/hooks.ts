@@ -6,7 +6,7 @@ import { useRows, useTable } from "../../../sync/hooks";
 import { useDateEventSheet } from "../../calendar/DateEventSheet";
 import { listUpcomingOccurrences, type Occurrence } from "../../calendar/occurrences";
 import { useOpenTasks } from "../../home/useOpenTasks";
-import { useTaskSheet } from "../../tasks";
+import { useTaskSheet } from "../../tasks/TaskSheet";
 
 export function useSharedOccurrences(): Occurrence[] {
   const events = useRows("date-events");

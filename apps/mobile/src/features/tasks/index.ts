@@ -1,2 +1,0 @@
-export { TaskRow } from "./TaskRow";
-export { useTaskSheet } from "./TaskSheet";
