@@ -3,7 +3,6 @@ import { Text, useSheet } from "@keepdear/design-system";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useUndoableWrite } from "../../components/useUndoableWrite";
 import {
   FormMoneyField,
   FormPartialDateField,
@@ -21,7 +20,7 @@ import { useReplica } from "../../sync/hooks";
 import { PersonField } from "../people/PersonField";
 import { FormVisibilityField } from "../sharing/FormVisibilityField";
 import { useIsOwnRow } from "../sharing/visibility";
-import { createDateEvent, deleteDateEvent, listBirthdayEvents, updateDateEvent } from "./birthdays";
+import { createDateEvent, listBirthdayEvents, updateDateEvent } from "./birthdays";
 import {
   createDateEventSchema,
   type DateEventInput,
@@ -32,6 +31,7 @@ import {
   toRowPatch,
 } from "./dateEventForm";
 import { type DateEvent, getAge, getCurrentOccurrence } from "./occurrences";
+import { useDeleteDateEvent } from "./useDeleteDateEvent";
 
 type DateEventSheetProps = {
   event?: DateEvent;
@@ -47,17 +47,6 @@ type DateEventSheetProps = {
 export function useDateEventSheet(): (props?: DateEventSheetProps) => void {
   const openSheet = useSheet();
   return (props) => openSheet(() => <DateEventSheet {...props} />);
-}
-
-/** Deletes a date and offers Undo. */
-export function useDeleteDateEvent(): (event: DateEvent) => void {
-  const { t } = useTranslation();
-  const account = useAccount();
-  const writeWithUndo = useUndoableWrite();
-  return (event) =>
-    writeWithUndo(t("common.deleted", { title: event.title }), () =>
-      deleteDateEvent(account, event),
-    );
 }
 
 function DateEventSheet({

@@ -3,10 +3,11 @@ import { PageHeading, Stack, Touchable, useSheet } from "@keepdear/design-system
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRowsBy } from "../../sync/hooks";
-import { BudgetMeter, TaskMeter, useSpendingText } from "./GoalMeters";
+import { BudgetMeter, TaskMeter } from "./GoalMeters";
 import { getProgress } from "./goalProgress";
 import { SpendingSheet } from "./SpendingSheet";
 import { useGoalDetails } from "./useGoalDetails";
+import { useSpendingText } from "./useSpendingText";
 
 const METER_HIT_SLOP = 8;
 

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Meter } from "../../components/Meter";
 import { useFormatters } from "../../lib/useFormatters";
 import { getOverspend, type Progress } from "./goalProgress";
+import { useSpendingText } from "./useSpendingText";
 
 export function TaskMeter({
   title,
@@ -23,16 +24,6 @@ export function TaskMeter({
       <ProgressBar value={ratio} label={t("goals.progress", { title })} />
     </Meter>
   );
-}
-
-/** "€1,320 of €1,200 spent", or null for a goal with neither a budget nor spending. */
-export function useSpendingText({ budget, spent, currency }: Row<"goals">): string | null {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  if (currency === null || (budget === null && spent === 0)) return null;
-  const spentText = formatMoney(spent, currency);
-  if (budget === null) return t("goals.spending.withoutBudget", { spent: spentText });
-  return t("goals.spending.ofBudget", { spent: spentText, budget: formatMoney(budget, currency) });
 }
 
 export function BudgetMeter({ goal }: { goal: Row<"goals"> }): ReactElement | null {

@@ -11,7 +11,7 @@ import {
   useSchemaForm,
 } from "../../forms";
 import { useRow, useWriter } from "../../sync/hooks";
-import { useSpendingText } from "./GoalMeters";
+import { useSpendingText } from "./useSpendingText";
 
 const MODES = ["add", "total"] as const;
 

@@ -23,7 +23,7 @@ import { getDisplayHost } from "../../lib/links";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
 import { useServices } from "../../services/ServicesContext";
-import { WishPriority } from "../wishlist/wishParts";
+import { WishPriority } from "../wishlist/WishPriority";
 import type { GuestItem } from "./GuestClient";
 import type { GuestEntry } from "./guestEntries";
 import { ReservationDetails } from "./ReservationDetails";

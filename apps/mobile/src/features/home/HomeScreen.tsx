@@ -32,11 +32,11 @@ import { PromiseRow } from "../gifts/PromiseRow";
 import { filterPromises } from "../gifts/promiseFilters";
 import { usePersonSheet } from "../people/PersonSheet";
 import { TaskRow } from "../tasks/TaskRow";
+import { useOpenTasks } from "../tasks/useOpenTasks";
 import { groupHomeTasks } from "./homeTasks";
 import { NextDateCard } from "./NextDateCard";
 import { NextSteps } from "./NextSteps";
 import { useAddMenu } from "./useAddMenu";
-import { useOpenTasks } from "./useOpenTasks";
 
 const DATE_COUNT = 3;
 const MAX_PROMISE_COUNT = 5;

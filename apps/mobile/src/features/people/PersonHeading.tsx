@@ -19,9 +19,10 @@ import { useRowsBy } from "../../sync/hooks";
 import { DateCountdown } from "../calendar/DateCountdown";
 import { findPersonsNextOccurrence } from "../calendar/occurrences";
 import { describeOccurrence } from "../calendar/occurrenceText";
+import { ClosenessRating } from "./ClosenessRating";
 import { PersonAvatar } from "./PersonAvatar";
 import { usePersonSheet } from "./PersonSheet";
-import { ClosenessRating, usePersonSummary } from "./personParts";
+import { usePersonSummary } from "./usePersonSummary";
 
 const AVATAR_SIZE = 72;
 /** A longer name gets the full width, under the avatar. */

@@ -2,9 +2,10 @@ import type { Row as StoredRow } from "@keepdear/api";
 import { Row } from "@keepdear/design-system";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
+import { ClosenessRating } from "./ClosenessRating";
 import { PersonAvatar } from "./PersonAvatar";
-import { ClosenessRating, usePersonSummary } from "./personParts";
 import { usePersonMenu } from "./usePersonMenu";
+import { usePersonSummary } from "./usePersonSummary";
 
 /** A press opens the person, and a long press their menu. */
 export const PersonRow = memo(function PersonRow({

@@ -23,8 +23,9 @@ import { useFormatters } from "../../lib/useFormatters";
 import { useServices } from "../../services/ServicesContext";
 import { useUser } from "../../session/hooks";
 import { useRow, useRowsBy } from "../../sync/hooks";
+import { WishPriority } from "./WishPriority";
+import { WishTile } from "./WishTile";
 import { canBeSplit, listOpenWishes, type Wish } from "./wishes";
-import { WishPriority, WishTile } from "./wishParts";
 
 /** The list as guests get it. It reads only the replica, which holds no reservation. */
 export function PreviewScreen(): ReactElement {

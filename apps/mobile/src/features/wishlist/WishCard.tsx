@@ -15,8 +15,9 @@ import Gift from "lucide-react-native/icons/gift";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useParentPhoto } from "../photos";
+import { useWishSummary } from "./useWishSummary";
+import { WishPriority } from "./WishPriority";
 import type { Wish } from "./wishes";
-import { useWishSummary, WishPriority } from "./wishParts";
 
 /** A wish in the two-column grid. */
 export function WishCard({ wish, onPress }: { wish: Wish; onPress(): void }): ReactElement {

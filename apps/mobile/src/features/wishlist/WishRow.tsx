@@ -1,7 +1,9 @@
 import { Row } from "@keepdear/design-system";
 import type { ReactElement, ReactNode } from "react";
+import { useWishSummary } from "./useWishSummary";
+import { WishPriority } from "./WishPriority";
+import { WishTile } from "./WishTile";
 import type { Wish } from "./wishes";
-import { useWishSummary, WishPriority, WishTile } from "./wishParts";
 
 export const WISH_TILE_SIZE = 60;
 

@@ -5,8 +5,8 @@ import { useToday } from "../../../lib/useToday";
 import { useRows, useTable } from "../../../sync/hooks";
 import { useDateEventSheet } from "../../calendar/DateEventSheet";
 import { listUpcomingOccurrences, type Occurrence } from "../../calendar/occurrences";
-import { useOpenTasks } from "../../home/useOpenTasks";
 import { useTaskSheet } from "../../tasks/TaskSheet";
+import { useOpenTasks } from "../../tasks/useOpenTasks";
 
 export function useSharedOccurrences(): Occurrence[] {
   const events = useRows("date-events");

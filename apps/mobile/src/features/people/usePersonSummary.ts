@@ -1,6 +1,4 @@
 import type { Row } from "@keepdear/api";
-import { Rating } from "@keepdear/design-system";
-import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "../../lib/text";
 import { useFormatters } from "../../lib/useFormatters";
@@ -18,9 +16,4 @@ export function usePersonSummary(person: Row<"people">): string {
     birthday && formatDate(birthday.date, "dayMonth"),
     useSharedMark(person),
   );
-}
-
-export function ClosenessRating({ level }: { level: number }): ReactElement {
-  const { t } = useTranslation();
-  return <Rating kind="dots" value={level} label={t("people.closeness.value", { level })} />;
 }
