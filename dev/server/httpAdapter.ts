@@ -15,8 +15,9 @@ export function createHttpAdapter(
 ): AxiosAdapter {
   return async (config) => {
     const outcome = await applyTimeout(handleRequest(parseRequest(config)), config);
-    if (outcome === "network")
+    if (outcome === "network") {
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+    }
 
     const response = createAxiosResponse(outcome, config);
     if (config.validateStatus?.(response.status) === false) {

@@ -27,8 +27,9 @@ function followBrowserState({ network, lifecycle, push }: FakeServices): void {
     lifecycle.setState(document.hidden ? "background" : "active");
   });
   setInterval(() => {
-    for (const { title, body } of push.fireDueReminders())
+    for (const { title, body } of push.fireDueReminders()) {
       console.info(`Reminder: ${title}. ${body}`);
+    }
   }, REMINDER_POLL_INTERVAL_MS);
 }
 

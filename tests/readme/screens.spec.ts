@@ -41,8 +41,9 @@ async function publishWishlist(page: Page, server: RealServer): Promise<string> 
     const photo = await owner.putRow("photos", { wishItemId, width: 600, height: 600 });
     const headers = { "Content-Type": "image/jpeg" };
     await getResponseBody(owner.http.put(`/v1/photos/${photo.id}/content`, bytes, { headers }));
-    if (wish.splittable)
+    if (wish.splittable) {
       await postAsGuest(wishItemId, "pledges", { guestName: "Nina", amount: 12000 });
+    }
   }
   return url;
 }

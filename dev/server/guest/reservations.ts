@@ -34,8 +34,9 @@ export function addPledge(
 
   const activeReservation = findActiveReservation(state, item.id);
   const remainingAmount = getRemainingAmount(item, activeReservation);
-  if (activeReservation && (amount === null || remainingAmount === null))
+  if (activeReservation && (amount === null || remainingAmount === null)) {
     throwError(409, "already_reserved");
+  }
   if (amount !== null && amount > (remainingAmount ?? throwError(409, "not_splittable"))) {
     throwError(409, "pledge_exceeds_remaining", "amount");
   }
@@ -113,8 +114,9 @@ function getItemState(
   item: Row<"wish-items"> | undefined,
 ): Schemas["ReservedItemState"] {
   if (!item) return "deleted";
-  if (item.archived || (reservation.status === "cancelled" && !pledge.isCancelled))
+  if (item.archived || (reservation.status === "cancelled" && !pledge.isCancelled)) {
     return "archived";
+  }
   const isUnchanged =
     JSON.stringify(describeItem(item)) === JSON.stringify(describeItem(pledge.item));
   return isUnchanged ? "unchanged" : "changed";

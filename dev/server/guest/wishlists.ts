@@ -16,8 +16,9 @@ export function requireSharedWishlist(viewer: Viewer, token: string): Row<"wishl
 }
 
 export function rejectOwner({ state, accessToken }: Viewer, ownerId: string): void {
-  if (accessToken && requireSession(state, accessToken).userId === ownerId)
+  if (accessToken && requireSession(state, accessToken).userId === ownerId) {
     throwError(403, "own_wishlist");
+  }
 }
 
 export function describeWishlist(

@@ -19,8 +19,9 @@ function findPhoto(request: RouteContext, id: string): Row | undefined {
 export const photoRoutes = [
   defineRoute("put", "/v1/photos/{id}/content", (request) => {
     const { state, path, body } = request;
-    if (!findPhoto(request, path.id) && state.tombstones.has(path.id))
+    if (!findPhoto(request, path.id) && state.tombstones.has(path.id)) {
       throwError(410, "row_deleted");
+    }
     if (body.byteLength > MAX_PHOTO_BYTES) throwError(413, "payload_too_large");
     storePhotoContent(state, path.id, new Uint8Array(body));
   }),

@@ -58,8 +58,9 @@ export function findWritableRow(
   if (stored && (stored.resource !== resource || !canRead(state, userId, stored))) throwNotFound();
   const tombstone = state.tombstones.get(id);
   if (tombstone && tombstone.ownerId !== userId) {
-    if (!tombstone.wasShared || !isEntitledPartner(state, userId, tombstone.ownerId))
+    if (!tombstone.wasShared || !isEntitledPartner(state, userId, tombstone.ownerId)) {
       throwNotFound();
+    }
   }
   return stored?.row;
 }

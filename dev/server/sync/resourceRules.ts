@@ -54,8 +54,9 @@ function applyTaskRules(state: ServerState, authorId: string, task: Row<"tasks">
   }
 
   const isNewAssignment = state.findRow("tasks", task.id)?.assigneeId !== assigneeId;
-  if (!assigneeId || assigneeId === task.ownerId || !isNewAssignment)
+  if (!assigneeId || assigneeId === task.ownerId || !isNewAssignment) {
     return { ...task, visibility };
+  }
   if (goalId && visibility === "private") throwError(422, "private_parent", "assigneeId");
   return { ...task, visibility: "shared" };
 }

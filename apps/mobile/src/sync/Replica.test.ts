@@ -6,8 +6,9 @@ async function createDeviceWithIdeas(ideaCount, email?) {
   const device = await fixture.createDevice(email);
   const { writer } = device.account;
   writer.batchWrites(() => {
-    for (let index = 0; index < ideaCount; index++)
+    for (let index = 0; index < ideaCount; index++) {
       writer.createRow("gift-ideas", { title: "Idea" });
+    }
   });
   await device.syncNow();
   await device.account.storage.flush();

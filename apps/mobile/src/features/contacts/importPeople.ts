@@ -15,8 +15,9 @@ export async function importPeople(
     onProgress(index);
     await new Promise((resolve) => setTimeout(resolve, 0));
     account.writer.batchWrites(() => {
-      for (const contact of contacts.slice(index, index + BATCH_SIZE))
+      for (const contact of contacts.slice(index, index + BATCH_SIZE)) {
         importPerson(account, contact);
+      }
     });
   }
 }

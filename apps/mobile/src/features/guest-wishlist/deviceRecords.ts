@@ -21,8 +21,9 @@ function getReservationPrefix(shareToken: string): string {
 }
 
 export async function saveOwnedLists(storage: KeyValueStorage, tokens: string[]): Promise<void> {
-  if (tokens.length > 0)
+  if (tokens.length > 0) {
     await storage.multiSet(tokens.map((token) => [getOwnershipKey(token), "1"]));
+  }
 }
 
 export async function removeOwnedLists(storage: KeyValueStorage, tokens: string[]): Promise<void> {

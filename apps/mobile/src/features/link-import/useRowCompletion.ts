@@ -81,8 +81,9 @@ export function useRowCompletion(): (completion: RowCompletion) => Promise<boole
       const product = await queryClient.fetchQuery(getQueryOptions(completion.url));
       fillRow(product, completion);
       // A photo that cannot be downloaded or decoded leaves the row complete without one.
-      if (product.imageUrl && !completion.isPhotoChosen)
+      if (product.imageUrl && !completion.isPhotoChosen) {
         addPhoto(product.imageUrl, completion).catch(() => {});
+      }
       return hasDetails(product);
     } catch {
       return false;

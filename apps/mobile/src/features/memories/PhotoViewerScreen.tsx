@@ -112,7 +112,7 @@ function FullPhoto({ photo, label, onZoomChange }: FullPhotoProps): ReactElement
   const isOnline = useIsOnline();
   const thumbnail = usePhotoSource(photo);
   const source = usePhotoSource(photo, "full") ?? thumbnail;
-  if (source)
+  if (source) {
     return (
       <ZoomableImage
         source={source}
@@ -122,6 +122,7 @@ function FullPhoto({ photo, label, onZoomChange }: FullPhotoProps): ReactElement
         onZoomChange={onZoomChange}
       />
     );
+  }
   if (isOnline && photo.uploaded) return <DelayedSpinner />;
   return (
     <Text tone="secondary" align="center">

@@ -29,7 +29,8 @@ export function useSavePhoto(): (parent: PhotoParent, choice: PhotoChoice) => Pr
       return;
     }
     // The photos of the partner's row are theirs to delete; the latest one is the one shown.
-    for (const { id, ownerId } of previousPhotos)
+    for (const { id, ownerId } of previousPhotos) {
       if (ownerId === userId) writer.deleteRow("photos", id);
+    }
   };
 }

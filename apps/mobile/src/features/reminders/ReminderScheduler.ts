@@ -119,8 +119,9 @@ export class ReminderScheduler {
       if (!plannedIds.has(id)) await push.cancelReminder(id);
     }
     for (const reminder of plannedReminders) {
-      if (!pendingKeys.has(getContentKey(reminder)))
+      if (!pendingKeys.has(getContentKey(reminder))) {
         await push.scheduleReminder(reminder, reminder.at);
+      }
     }
   }
 }

@@ -36,8 +36,9 @@ export function ExportSheet(): ReactElement {
       signal: abortController.signal,
       onProgress({ receivedByteCount, totalByteCount }) {
         // The total is an estimate. Whole percents keep a large download from rendering per chunk.
-        if (totalByteCount)
+        if (totalByteCount) {
           setProgress(Math.min(Math.floor((100 * receivedByteCount) / totalByteCount) / 100, 1));
+        }
       },
     });
   }

@@ -1,11 +1,4 @@
-import {
-  DelayedSpinner,
-  Row,
-  RowGroup,
-  useConfirm,
-  useSheet,
-  useShowToast,
-} from "@keepdear/design-system";
+import { DelayedSpinner, Row, RowGroup, useConfirm, useSheet } from "@keepdear/design-system";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -43,8 +36,9 @@ export function LeaveRows(): ReactElement {
 
   async function signOutEverywhere(): Promise<void> {
     const message = unsentWarning || t("settings.signOut.everywhereMessage");
-    if (!(await confirm({ title: t("settings.signOut.everywhereTitle"), message, confirmLabel })))
+    if (!(await confirm({ title: t("settings.signOut.everywhereTitle"), message, confirmLabel }))) {
       return;
+    }
     revocation.mutate();
   }
 

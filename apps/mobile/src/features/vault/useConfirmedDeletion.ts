@@ -14,8 +14,9 @@ export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
   const showToast = useShowToast();
 
   return async ({ run, ...question }) => {
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), isDestructive: true })))
+    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), isDestructive: true }))) {
       return;
+    }
     try {
       await run();
       await reloadContents();

@@ -6,8 +6,9 @@ type PricedPromise = Pick<Row<"promises">, "price" | "currency">;
 export function sumPricesByCurrency(promises: readonly PricedPromise[]): Map<string, number> {
   const totals = new Map<string, number>();
   for (const { price, currency } of promises) {
-    if (price !== null && currency !== null)
+    if (price !== null && currency !== null) {
       totals.set(currency, (totals.get(currency) ?? 0) + price);
+    }
   }
   return totals;
 }

@@ -40,8 +40,9 @@ export function useFileImport({ documentId, getFiles, addFile }: Draft): FileImp
 
   async function pickFiles(source: FileSource): Promise<PickedDocument[]> {
     if (source === "picker") return documents.pickDocuments();
-    if (source === "library")
+    if (source === "library") {
       return namePhotos(await images.pickImages({ maxCount: MAX_IMAGES_PER_PICK }));
+    }
     const result = await images.takePhoto();
     if (result.status === "denied") setProblem({ kind: "cameraDenied" });
     return result.status === "captured" ? namePhotos([result.image]) : [];

@@ -40,8 +40,9 @@ export function LockedView({ lock }: { lock: VaultLock }): ReactElement {
   }, [navigation]);
 
   function getAction(deviceSecurity: DeviceSecurity): ButtonProps {
-    if (deviceSecurity === "none")
+    if (deviceSecurity === "none") {
       return { label: t("common.openSettings"), onPress: browser.openSystemSettings };
+    }
     return {
       label: t(`vault.locked.${deviceSecurity}.action`),
       isDisabled: status === "authenticating",
