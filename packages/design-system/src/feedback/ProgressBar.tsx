@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Bar } from "react-native-progress";
+import Bar from "react-native-progress/Bar";
 import { useReducedMotion } from "react-native-reanimated";
 import { durationsMs } from "../theme/metrics";
 import { useTheme } from "../theme/theme";
