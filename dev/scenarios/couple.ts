@@ -25,6 +25,12 @@ export const scenarios: Record<string, Seed> = {
   couple: (context) => seedLinkedCouple(context, linkPartner(context), "Jo"),
   "couple-empty": (context) => linkPartner(context),
   "couple-unpaid": (context) => linkPartner(context, null),
+  "couple-empty-list": (context) =>
+    linkPartner(context).addRow("wishlists", {
+      title: "Birthday list",
+      shareToken: "sample-birthday-list-0",
+      sharingEnabled: true,
+    }),
   "couple-no-store": (context) => {
     linkPartner(context, null);
     context.server.setPurchasesAvailable(false);

@@ -20,6 +20,8 @@ for (const [name, scenario, path, text] of [
   ["profile-empty", "couple-empty", "/couple/profile", "Drop a few hints"],
   ["chat-empty", "couple-empty", "/couple/chat", "Say hello"],
   ["paywall-unavailable", "couple-no-store", "/couple", "Purchases aren't available"],
+  ["list-empty", "couple-empty-list", LIST_PATH, "No wishes yet"],
+  ["list-unreachable", "unreachable", LIST_PATH, "We couldn't load this list"],
   ["join-error", "empty", "/join/ABC123", "Code not found"],
   ["list-unavailable", "empty", LIST_PATH, "List unavailable"],
   ["list-signed-out-owner", "couple-signed-out-owner", LIST_PATH, "No peeking"],
@@ -49,7 +51,7 @@ test("couple: linking", async ({ page, openApp, pressButton, capture }) => {
   await capture("couple-join");
 });
 
-test("couple: dev panel", async ({ page, pressButton, capture }) => {
+test("couple: dev panel", async ({ page, appUrl, pressButton, capture }) => {
   // Launch options hide the panel, so this test opens the preview as a developer does.
   await page.goto(`${appUrl}/couple?scenario=couple-unpaid`);
   await pressButton("Dev panel");
@@ -71,6 +73,18 @@ test("couple: paywall", async ({ page, openApp, pressButton, capture }) => {
   await capture("couple-paywall-unconfirmed");
 });
 
+test("couple: an expired plan", async ({ page, openApp, capture }) => {
+  await openApp({ scenario: "couple-empty", path: "/couple" });
+  await expect(page.getByText("Sam & Jo")).toBeVisible();
+  await disconnectDevice(page);
+  await page.evaluate(() => {
+    keepdearControls.services.clock.setNow("2027-02-12T10:00:00Z");
+    keepdearControls.services.network.setOnline(true);
+  });
+  await expect(page.getByText("Your plan has ended")).toBeVisible();
+  await capture("couple-paywall-expired");
+});
+
 test("couple: chat", async ({ page, openApp, pressButton, selectTab, capture }) => {
   await openApp({ scenario: "couple", path: "/more" });
   await expect(page.getByText("2 new messages")).toBeVisible();
@@ -85,6 +99,19 @@ test("couple: chat", async ({ page, openApp, pressButton, selectTab, capture }) 
   await capture("couple-chat");
   await composer.fill("One more thing. ".repeat(126));
   await capture("couple-chat-too-long");
+});
+
+test("couple: a refused message", async ({ page, openApp, pressButton, capture }) => {
+  await openApp({ scenario: "couple", path: "/couple/chat" });
+  await page.getByRole("textbox", { name: "Message" }).fill("See you at eight");
+  await page.evaluate(() => {
+    keepdearControls.services.random.createUuid = () => "invalid";
+  });
+  await pressButton("Send");
+  await expect(page.getByText("Not sent")).toBeVisible();
+  await capture("couple-chat-refused");
+  await page.getByText("Not sent").click();
+  await capture("couple-chat-refused-menu");
 });
 
 test("couple: guest view", async ({ page, openApp, pressButton, capture }) => {

@@ -9,6 +9,7 @@ import {
 } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { sizes } from "../theme/metrics";
+import { ThemeContext, themes } from "../theme/theme";
 import { useRequiredContext } from "../useRequiredContext";
 import { type ToastContent, ToastView } from "./ToastView";
 
@@ -68,13 +69,16 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
       <View style={styles.fill}>
         {children}
         {toast && (
-          <ToastView
-            key={toast.id}
-            content={toast}
-            isAtTop={topRequestCount > 0}
-            clearance={clearanceRequests.at(-1)?.height ?? TAB_PAGE_CLEARANCE}
-            onDismiss={() => setToast(null)}
-          />
+          // Dark in both themes, because a light toast blends into the rows under it.
+          <ThemeContext value={themes.dark}>
+            <ToastView
+              key={toast.id}
+              content={toast}
+              isAtTop={topRequestCount > 0}
+              clearance={clearanceRequests.at(-1)?.height ?? TAB_PAGE_CLEARANCE}
+              onDismiss={() => setToast(null)}
+            />
+          </ThemeContext>
         )}
       </View>
     </ToastContext>

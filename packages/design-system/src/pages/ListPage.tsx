@@ -76,7 +76,7 @@ export function ListPage<Item>({
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           ListFooterComponent={<View>{listFooter}</View>}
           ListEmptyComponent={
-            <View style={styles.empty}>
+            <View style={Boolean(empty) && styles.empty}>
               {isLoading ? <SkeletonRows isGrid={columnCount > 1} /> : empty}
             </View>
           }

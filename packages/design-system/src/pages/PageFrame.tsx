@@ -143,7 +143,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: "transparent",
     gap: spacing.sm,
     paddingHorizontal: sizes.gutter,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
   footerEdge: { borderTopColor: colors.divider },
 }));

@@ -75,7 +75,7 @@ export function GuestListPage({ api, shareToken, guestName }: GuestListPageProps
 
   return (
     <ListPage
-      hasGradient={Boolean(wishlist) && isOnline && !error}
+      hasGradient={Boolean(wishlist)}
       bar={<BackBar scrolledTitle={wishlist?.title} />}
       banner={renderBanner()}
       header={renderHeader()}

@@ -43,7 +43,7 @@ export function Paywall({ couple, partner }: PaywallProps): ReactElement {
 
   return (
     <ScrollPage
-      hasGradient={isOnline}
+      hasGradient
       gap="lg"
       bar={<CoupleBar partner={partner} />}
       banner={!isOnline && <Banner isFullWidth kind="offline" message={t("paywall.offline")} />}
