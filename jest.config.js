@@ -53,6 +53,8 @@ module.exports = {
   testTimeout: 120_000,
   // React Native test environments accumulate in a worker, which would reach the heap limit.
   workerIdleMemoryLimit: "1500MB",
+  // Freeing such a heap takes longer than the default of 500 ms on a busy machine.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     { ...nodeProject, displayName: "unit", roots: SOURCE_ROOTS },
     createNativeProject("ios"),

@@ -51,3 +51,4 @@ export { getHueForId, type Hue } from "./theme/hues";
 export { durationsMs, radii, sizes, spacing } from "./theme/metrics";
 export { createThemedStyles, themes, useTheme } from "./theme/theme";
 export { fontSources, fonts, useIsLargeText } from "./theme/typography";
+export { useDelayedFlag } from "./useDelayedFlag";

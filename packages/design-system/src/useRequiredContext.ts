@@ -1,10 +1,10 @@
-import { type Context, useContext } from "react";
+import { type Context, use } from "react";
 
 export function useRequiredContext<Value>(
   context: Context<Value | null>,
   providerName: string,
 ): Value {
-  const value = useContext(context);
+  const value = use(context);
   if (value === null) throw new Error(`This component must be rendered inside ${providerName}.`);
   return value;
 }

@@ -50,24 +50,15 @@ export function FormSegmentedField<Values extends FieldValues, Value extends str
 }
 
 type FormSwitchFieldProps<Values extends FieldValues> = FieldBinding<Values, boolean> &
-  Omit<FieldProps, "error"> & { isDisabled?: boolean };
+  Omit<FieldProps, "error">;
 
 export function FormSwitchField<Values extends FieldValues>({
   label,
   hint,
-  isDisabled,
   ...binding
 }: FormSwitchFieldProps<Values>): ReactElement {
   const { value, onChange } = useField<Values, boolean>(binding);
-  return (
-    <SwitchRow
-      title={label}
-      subtitle={hint}
-      isDisabled={isDisabled}
-      value={value}
-      onChange={onChange}
-    />
-  );
+  return <SwitchRow title={label} subtitle={hint} value={value} onChange={onChange} />;
 }
 
 type FormRatingFieldProps<Values extends FieldValues> = FieldBinding<Values, number> & {

@@ -1,3 +1,4 @@
+import { tapButton } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
@@ -6,7 +7,7 @@ import { redirectSystemPath } from "../app/+native-intent";
 
 async function openSettingsSheet(rowName: RegExp) {
   const app = await renderApp({ path: "/settings" });
-  await userEvent.press(await screen.findByRole("button", { name: rowName }));
+  await tapButton(rowName);
   await advanceTimers(1_000);
   return app;
 }

@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, use } from "react";
 import { View } from "react-native";
 import { Icon } from "../primitives/Icon";
 import { Text } from "../primitives/Text";
@@ -41,7 +41,7 @@ export function Row(props: RowProps): ReactElement {
   const { title, subtitle, leading, trailing, leadingControl, trailingControl, onPress } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const followsRow = useContext(RowDividerContext);
+  const followsRow = use(RowDividerContext);
   const hasDivider = props.hasDivider ?? followsRow;
   // At large font scales a wide control wraps under the text, so the divider spans the row.
   const dividerStyle = hasDivider && !isLargeText && styles.divider;

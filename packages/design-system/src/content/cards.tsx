@@ -22,11 +22,10 @@ export function SurfaceCard({ padding = "regular", children }: SurfaceCardProps)
 
 type HeroCardProps = {
   onPress?: () => void;
-  accessibilityLabel?: string;
   children: ReactNode;
 };
 
-export function HeroCard({ onPress, accessibilityLabel, children }: HeroCardProps): ReactElement {
+export function HeroCard({ onPress, children }: HeroCardProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const card = (
@@ -40,11 +39,7 @@ export function HeroCard({ onPress, accessibilityLabel, children }: HeroCardProp
     </LinearGradient>
   );
   if (!onPress) return card;
-  return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
-      {card}
-    </Touchable>
-  );
+  return <Touchable onPress={onPress}>{card}</Touchable>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -26,7 +26,7 @@ export type ButtonProps = {
   accessibilityLabel?: string;
 };
 
-const tonesByVariant: Record<ButtonVariant, Tone> = {
+const TONES_BY_VARIANT: Record<ButtonVariant, Tone> = {
   primary: "onAccent",
   outline: "default",
   tinted: "accent",
@@ -47,7 +47,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const tone = tonesByVariant[variant];
+  const tone = TONES_BY_VARIANT[variant];
   const isSmall = size === "small";
   const isSpinnerVisible = useIsSpinnerVisible(isLoading);
   return (

@@ -19,15 +19,9 @@ type CheckCircleProps = {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 };
 
-export function CheckCircle({
-  label,
-  isChecked,
-  onChange,
-  isDisabled,
-}: CheckCircleProps): ReactElement {
+export function CheckCircle({ label, isChecked, onChange }: CheckCircleProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -35,7 +29,6 @@ export function CheckCircle({
       aria-label={label}
       aria-checked={isChecked}
       feedback="highlight"
-      isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       style={styles.target}
     >

@@ -6,18 +6,15 @@ type OptionRowProps = {
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
-  /** "checkbox" is for lists that allow several selections. */
-  role?: "radio" | "checkbox";
   isSelected: boolean;
   onPress: () => void;
-  trailingControl?: ReactNode;
 };
 
-export function OptionRow({ role = "radio", isSelected, ...row }: OptionRowProps): ReactElement {
+export function OptionRow({ isSelected, ...row }: OptionRowProps): ReactElement {
   return (
     <Row
       {...row}
-      role={role}
+      role="radio"
       isChecked={isSelected}
       indicator={<CheckIndicator isChecked={isSelected} />}
     />

@@ -7,21 +7,21 @@ import { Touchable } from "../primitives/Touchable";
 import { radii, sizes } from "../theme/metrics";
 import { useIsLargeText } from "../theme/typography";
 
-const scales = {
+const SCALES = {
   hearts: { icon: Heart, levels: [1, 2, 3], displaySize: 13 },
   dots: { icon: Circle, levels: [1, 2, 3, 4, 5], displaySize: 8 },
 };
 
 type RatingProps = {
   /** "hearts" runs from 1 to 3, and "dots" from 1 to 5. */
-  kind: keyof typeof scales;
+  kind: keyof typeof SCALES;
   value: number;
   label: string;
 };
 
 /** `label` must state the value, as in "Closeness 4 of 5". */
 export function Rating({ kind, value, label }: RatingProps): ReactElement {
-  const { icon, levels, displaySize } = scales[kind];
+  const { icon, levels, displaySize } = SCALES[kind];
   const size = useIsLargeText() ? 1.5 * displaySize : displaySize;
   return (
     <View accessible role="img" aria-label={label} style={styles.display}>
@@ -50,7 +50,7 @@ export function RatingInput({
   getLevelLabel,
   onChange,
 }: RatingInputProps): ReactElement {
-  const { icon, levels } = scales[kind];
+  const { icon, levels } = SCALES[kind];
   return (
     <View role="radiogroup" aria-label={label} style={styles.input}>
       {levels.map((level) => (

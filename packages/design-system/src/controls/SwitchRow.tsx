@@ -9,10 +9,9 @@ type SwitchRowProps = {
   leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 };
 
-export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Row
@@ -24,7 +23,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
           accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
-          disabled={isDisabled}
           trackColor={{ true: colors.accent, false: colors.outline }}
           thumbColor={colors.switchThumb}
           activeThumbColor={colors.switchThumb}

@@ -11,10 +11,15 @@ import { radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles, useTheme } from "../theme/theme";
 import { useIsLargeText } from "../theme/typography";
 
-const iconsByKind = { info: Info, offline: WifiOff, warning: TriangleAlert, error: TriangleAlert };
+const ICONS_BY_KIND = {
+  info: Info,
+  offline: WifiOff,
+  warning: TriangleAlert,
+  error: TriangleAlert,
+};
 
 type BannerProps = {
-  kind?: keyof typeof iconsByKind;
+  kind?: keyof typeof ICONS_BY_KIND;
   message: string;
   icon?: LucideIcon;
   action?: TextAction;
@@ -25,7 +30,7 @@ type BannerProps = {
 export function Banner({
   kind = "info",
   message,
-  icon = iconsByKind[kind],
+  icon = ICONS_BY_KIND[kind],
   action,
   isFullWidth = false,
 }: BannerProps): ReactElement {

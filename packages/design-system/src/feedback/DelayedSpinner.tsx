@@ -1,24 +1,16 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { BaseSpinner } from "../gluestack";
 import { useLabels } from "../labels";
 import { sizes } from "../theme/metrics";
 import { useTheme } from "../theme/theme";
+import { useDelayedFlag } from "../useDelayedFlag";
 
 const SPINNER_DELAY_MS = 1000;
 
 /** True once `isLoading` has been true for one second, so that fast requests show no spinner. */
 export function useIsSpinnerVisible(isLoading: boolean): boolean {
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-  useEffect(() => {
-    if (!isLoading) return;
-    const timer = setTimeout(() => setHasDelayElapsed(true), SPINNER_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasDelayElapsed(false);
-    };
-  }, [isLoading]);
-  return isLoading && hasDelayElapsed;
+  return useDelayedFlag(isLoading, SPINNER_DELAY_MS);
 }
 
 /** Reserves its space at once, and appears one second after it mounts. */

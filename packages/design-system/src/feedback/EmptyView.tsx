@@ -41,7 +41,7 @@ type EmptyViewProps = {
   actions?: readonly ButtonProps[];
 };
 
-const actionVariants = ["primary", "outline"] as const;
+const ACTION_VARIANTS = ["primary", "outline"] as const;
 
 /** With a `title` alone it is a quiet note, for a filter or a search that matches nothing. */
 export function EmptyView({ icons, title, message, actions = [] }: EmptyViewProps): ReactElement {
@@ -69,7 +69,7 @@ export function EmptyView({ icons, title, message, actions = [] }: EmptyViewProp
       </View>
       <View style={styles.actions}>
         {actions.map((action, index) => (
-          <Button key={action.label} variant={actionVariants[index] ?? "text"} {...action} />
+          <Button key={action.label} variant={ACTION_VARIANTS[index] ?? "text"} {...action} />
         ))}
       </View>
     </View>

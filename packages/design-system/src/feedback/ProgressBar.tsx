@@ -5,13 +5,13 @@ import { useReducedMotion } from "react-native-reanimated";
 import { durationsMs } from "../theme/metrics";
 import { useTheme } from "../theme/theme";
 
-interface ProgressBarProps {
+type ProgressBarProps = {
   /** A fraction, clamped to the range from 0 to 1. */
   value: number;
   label: string;
   tone?: "accent" | "success" | "danger";
   height?: number;
-}
+};
 
 export function ProgressBar({
   value,

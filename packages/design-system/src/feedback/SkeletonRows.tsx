@@ -4,7 +4,7 @@ import { useLabels } from "../labels";
 import { radii, sizes, spacing } from "../theme/metrics";
 import { createThemedStyles } from "../theme/theme";
 
-const titleWidths = ["62%", "44%", "70%", "52%", "58%", "38%"] as const;
+const TITLE_WIDTHS = ["62%", "44%", "70%", "52%", "58%", "38%"] as const;
 const PULSE_DURATION_MS = 800;
 
 type SkeletonRowsProps = {
@@ -34,7 +34,7 @@ export function SkeletonRows({ rowCount = 6, isGrid = false }: SkeletonRowsProps
       aria-label={labels.loading}
       style={[isGrid && styles.grid, { opacity }]}
     >
-      {titleWidths.slice(0, rowCount).map((width) => (
+      {TITLE_WIDTHS.slice(0, rowCount).map((width) => (
         <View key={width} style={isGrid ? styles.tile : styles.row}>
           <View style={isGrid ? styles.photo : styles.mark} />
           <View style={[styles.lines, !isGrid && styles.fill]}>

@@ -6,12 +6,12 @@ import { BareInput, type BareInputProps } from "./BareInput";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { useFieldStyles } from "./fieldStyles";
 
-const cellIndices = [0, 1, 2, 3, 4, 5];
-const rejectedCharacters = { digits: /[^0-9]/g, alphanumeric: /[^0-9A-Z]/g };
+const CELL_INDICES = [0, 1, 2, 3, 4, 5];
+const REJECTED_CHARACTERS = { digits: /[^0-9]/g, alphanumeric: /[^0-9A-Z]/g };
 
 type CodeFieldProps = FieldProps &
   Pick<BareInputProps, "ref" | "autoFocus"> & {
-    kind?: keyof typeof rejectedCharacters;
+    kind?: keyof typeof REJECTED_CHARACTERS;
     value: string;
     onChangeText: (code: string) => void;
     /** Runs when an edit produces a new code of full length. */
@@ -30,23 +30,23 @@ export function CodeField({
 }: CodeFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, cellIndices.length - 1) : null;
+  const activeIndex = isFocused ? Math.min(value.length, CELL_INDICES.length - 1) : null;
 
   // The input has no `maxLength`, which would truncate a pasted "123 456" before it is cleaned.
   function handleChangeText(text: string): void {
     const code = text
       .toUpperCase()
-      .replace(rejectedCharacters[kind], "")
-      .slice(0, cellIndices.length);
+      .replace(REJECTED_CHARACTERS[kind], "")
+      .slice(0, CELL_INDICES.length);
     onChangeText(code);
-    if (code.length === cellIndices.length && code !== value) onComplete?.(code);
+    if (code.length === CELL_INDICES.length && code !== value) onComplete?.(code);
   }
 
   return (
     <FieldFrame {...field} isActive={isFocused}>
       <View>
         <View aria-hidden style={styles.cells}>
-          {cellIndices.map((index) => (
+          {CELL_INDICES.map((index) => (
             <View
               key={index}
               style={[

@@ -4,7 +4,7 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useContext,
+  use,
   useEffect,
   useRef,
 } from "react";
@@ -39,7 +39,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const frameRef = useRef<ComponentRef<typeof View>>(null);
-  const activateField = useContext(ActiveFieldContext);
+  const activateField = use(ActiveFieldContext);
 
   useEffect(
     () => (isActive ? activateField?.(frameRef.current) : undefined),

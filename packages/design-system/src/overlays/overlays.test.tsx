@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import Trash from "lucide-react-native/icons/trash";
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import { BackHandler } from "react-native";
 import {
   Button,
@@ -117,7 +117,7 @@ describe("a sheet", () => {
 
   test("sees the contexts above its host", async () => {
     const NameContext = createContext("default");
-    const NameSheet = () => <Sheet title={useContext(NameContext)} />;
+    const NameSheet = () => <Sheet title={use(NameContext)} />;
     await renderWithProviders(
       <NameContext value="Provided">
         <SheetHost>

@@ -1,5 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconAction, type IconActionProps } from "../controls/IconAction";
 import { useLabels } from "../labels";
@@ -62,7 +62,7 @@ export function NavigationBar({
   actions,
 }: NavigationBarProps): ReactElement {
   const labels = useLabels();
-  const isHeadingScrolled = useContext(IsHeadingScrolledContext);
+  const isHeadingScrolled = use(IsHeadingScrolledContext);
   const visibleTitle = title ?? (isHeadingScrolled ? scrolledTitle : undefined);
   return (
     <View style={styles.navigationBar}>

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext } from "react";
+import { createContext, type ReactElement, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { getToneColor, type Tone } from "../theme/colors";
 import { useTheme } from "../theme/theme";
@@ -15,7 +15,7 @@ const IsNestedContext = createContext(false);
 /** Defaults to body text. Inside another `Text`, an omitted `variant` or `tone` is inherited. */
 export function Text({ variant, tone, align, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const isNested = useContext(IsNestedContext);
+  const isNested = use(IsNestedContext);
   const resolvedVariant = isNested ? variant : (variant ?? "body");
   const resolvedTone = isNested ? tone : (tone ?? "default");
   return (

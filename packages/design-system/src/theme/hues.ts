@@ -1,16 +1,16 @@
 import { type ColorScheme, colorsByScheme } from "./colors";
 
-const hueNames = ["rose", "amber", "green", "blue", "violet", "sand"] as const;
+const HUE_NAMES = ["rose", "amber", "green", "blue", "violet", "sand"] as const;
 const FILL_RATIO = 0.18;
 
-export type Hue = (typeof hueNames)[number];
+export type Hue = (typeof HUE_NAMES)[number];
 
 export type HueColors = {
   foreground: string;
   fill: string;
 };
 
-const foregroundsByHue: Record<Hue, Record<ColorScheme, string>> = {
+const FOREGROUNDS_BY_HUE: Record<Hue, Record<ColorScheme, string>> = {
   rose: { dark: "#F4A0B9", light: "#9B2C55" },
   amber: { dark: "#F2B872", light: "#8A5410" },
   green: { dark: "#8FD0AE", light: "#1B6E47" },
@@ -25,7 +25,7 @@ export function getHueForId(id: string): Hue {
   for (let index = 0; index < id.length; index += 1) {
     hash = (hash * 31 + id.charCodeAt(index)) % 1_000_003;
   }
-  return hueNames[hash % hueNames.length] ?? "rose";
+  return HUE_NAMES[hash % HUE_NAMES.length] ?? "rose";
 }
 
 /** The fill is opaque, so that tiles can overlap each other and cover lines. */
@@ -41,7 +41,7 @@ function mixFill(foreground: string, background: string): string {
 
 export function createHues(colorScheme: ColorScheme): Record<Hue, HueColors> {
   const createHue = (hue: Hue): HueColors => {
-    const foreground = foregroundsByHue[hue][colorScheme];
+    const foreground = FOREGROUNDS_BY_HUE[hue][colorScheme];
     return { foreground, fill: mixFill(foreground, colorsByScheme[colorScheme].background) };
   };
   return {

@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
 import { type ColorScheme, type Colors, colorsByScheme } from "./colors";
 import { createHues, type Hue, type HueColors } from "./hues";
@@ -17,7 +17,7 @@ export const themes: Record<ColorScheme, Theme> = {
 export const ThemeContext = createContext<Theme>(themes.light);
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }
 
 /** Evaluates `buildStyles` once per theme and returns a hook that selects the current result. */

@@ -1,4 +1,4 @@
-import { Avatar, Banner, FixedPage, getHueForId } from "@keepdear/design-system";
+import { Avatar, Banner, FixedPage, getHueForId, useDelayedFlag } from "@keepdear/design-system";
 import { router, useIsFocused } from "expo-router";
 import Calendar from "lucide-react-native/icons/calendar";
 import ListChecks from "lucide-react-native/icons/list-checks";
@@ -14,7 +14,6 @@ import type { Conversation } from "./Conversation";
 import type { ChatEntry } from "./chatEntries";
 import { useConversation, useUnreadCount } from "./hooks";
 import { MessageList } from "./MessageList";
-import { useDelayedFlag } from "./useDelayedFlag";
 
 /** The socket reconnects whenever its access token expires, which must not show the banner. */
 const OFFLINE_BANNER_DELAY_MS = 2_500;

@@ -1,4 +1,11 @@
-import { Button, createThemedStyles, radii, spacing, Text } from "@keepdear/design-system";
+import {
+  Button,
+  createThemedStyles,
+  radii,
+  spacing,
+  Text,
+  useDelayedFlag,
+} from "@keepdear/design-system";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +14,6 @@ import { useFormatters } from "../../lib/useFormatters";
 import { useTimestampFormatters } from "../../lib/useTimestampFormatters";
 import { useServices } from "../../services/ServicesContext";
 import type { ChatEntry } from "./chatEntries";
-import { useDelayedFlag } from "./useDelayedFlag";
 
 const WAITING_LABEL_DELAY_MS = 600;
 /** The capture group makes `split` return each link at an odd index. */

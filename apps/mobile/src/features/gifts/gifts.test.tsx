@@ -1,8 +1,8 @@
 import { linkPartner } from "@keepdear/dev/sample/linkPartner";
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
-import { fillField, pressControl } from "@keepdear/dev/testing/interactions";
+import { fillField, pickDate, pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 function findRow(server, resource, title) {
   return server.listRows(resource).find((row) => row.title === title);
@@ -10,14 +10,14 @@ function findRow(server, resource, title) {
 
 test("acceptance check 11: an idea added offline appears at once and syncs after reconnecting", async () => {
   const { server, services } = await renderApp({ path: "/ideas" });
-  services.network.setOnline(false);
+  await act(() => services.network.setOnline(false));
   await pressControl("Add an idea");
   await fillField("Idea", "Silk scarf");
   await pressControl("Save");
   expect(await screen.findByText("Silk scarf")).toBeOnTheScreen();
   expect(server.listRows("gift-ideas")).toEqual([]);
 
-  services.network.setOnline(true);
+  await act(() => services.network.setOnline(true));
   await advanceTimers(100);
 
   expect(server.listRows("gift-ideas")).toMatchObject([{ title: "Silk scarf", personId: null }]);
@@ -124,7 +124,7 @@ test("the day on which a gift was given can be edited", async () => {
   await pressControl(/^Robe/);
 
   await pressControl(/^Given on/);
-  await fireEvent.changeText(screen.getByTestId("date-picker"), "2027-01-04");
+  await pickDate("2027-01-04");
   await pressControl("Save");
   await advanceTimers(100);
 

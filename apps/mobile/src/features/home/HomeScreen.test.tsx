@@ -1,7 +1,8 @@
 import { linkPartner } from "@keepdear/dev/sample/linkPartner";
 import { seedSampleAccount } from "@keepdear/dev/sample/seedSampleAccount";
+import { pressControl } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 const MINUTE_MS = 60_000;
 
@@ -80,7 +81,7 @@ test("This week holds the open tasks that are overdue or due within 7 days", asy
 test("a ticked task stays in place, so that it can be unticked", async () => {
   await renderApp({ seed: seedSampleAccount });
 
-  await fireEvent.press(await screen.findByRole("checkbox", { name: "Book the table" }));
+  await pressControl("Book the table", "checkbox");
 
   expect(screen.getByRole("checkbox", { name: "Book the table" })).toBeChecked();
 });

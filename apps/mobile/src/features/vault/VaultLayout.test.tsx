@@ -1,6 +1,7 @@
 import { addVaultDocument, createPdf } from "@keepdear/dev/sample/vaultDocuments";
+import { fillField, tapButton } from "@keepdear/dev/testing/interactions";
 import { advanceTimers, type RenderedApp, renderApp } from "@keepdear/dev/testing/renderApp";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { AuthenticationResult, DeviceSecurity } from "../../services/biometrics";
 
 const TWO_MINUTES_MS = 120_000;
@@ -17,10 +18,6 @@ function renderVault(
       return addVaultDocument(context, { title: "My passport", files: [createPdf("Photo page")] });
     },
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function listTemporaryUris({ services }: RenderedApp<unknown>): Promise<string[]> {
@@ -77,7 +74,7 @@ test("without biometrics it explains first and then unlocks with the passcode", 
   await screen.findByText("Unlock with your passcode");
   expect(services.biometrics.getPromptCount()).toBe(0);
 
-  await pressButton("Use passcode");
+  await tapButton("Use passcode");
 
   expect(await screen.findByText("My passport")).toBeVisible();
 });
@@ -85,7 +82,7 @@ test("without biometrics it explains first and then unlocks with the passcode", 
 test("without a passcode it stays locked and links to the settings", async () => {
   const { services } = await renderVault("none");
 
-  await pressButton("Open settings");
+  await tapButton("Open settings");
 
   expect(services.browser.systemSettingsCount).toBe(1);
   expect(screen.getByText("Set a passcode first")).toBeVisible();
@@ -93,14 +90,14 @@ test("without a passcode it stays locked and links to the settings", async () =>
 
 test("a draft is hidden by the lock and is still there after unlocking", async () => {
   await renderVault();
-  await pressButton("Add a document");
-  await fireEvent.changeText(await screen.findByLabelText("Title"), "Flat lease");
-  await pressButton("Camera");
+  await tapButton("Add a document");
+  await fillField("Title", "Flat lease");
+  await tapButton("Camera");
   await screen.findByText("Photo 1.jpg");
 
   await advanceTimers(TWO_MINUTES_MS);
   expect(screen.queryByDisplayValue("Flat lease")).toBeNull();
-  await pressButton("Unlock");
+  await tapButton("Unlock");
 
   expect(await screen.findByDisplayValue("Flat lease")).toBeOnTheScreen();
   expect(screen.getByText("Photo 1.jpg")).toBeOnTheScreen();
@@ -111,12 +108,12 @@ test.each([
   ["Discard", "/"],
 ])("Back on the lock screen asks about a draft, and %s ends at %s", async (answer, pathname) => {
   const app = await renderVault();
-  await pressButton("Add a document");
-  await fireEvent.changeText(await screen.findByLabelText("Title"), "Flat lease");
+  await tapButton("Add a document");
+  await fillField("Title", "Flat lease");
   await advanceTimers(TWO_MINUTES_MS);
 
-  await pressButton("Back");
-  await pressButton(answer);
+  await tapButton("Back");
+  await tapButton(answer);
   await advanceTimers(1_000);
 
   expect(app.getPathname()).toBe(pathname);
@@ -124,8 +121,8 @@ test.each([
 
 test("locking removes the decrypted copy of an open file", async () => {
   const app = await renderVault();
-  await pressButton(/My passport/);
-  await pressButton(/Photo page/);
+  await tapButton(/My passport/);
+  await tapButton(/Photo page/);
   await screen.findByTestId("pdf-viewer");
   expect(await listTemporaryUris(app)).toHaveLength(1);
 
@@ -146,11 +143,11 @@ test("a launch removes the temporary files that a crash has left", async () => {
 
 test("the app switcher's snapshot is hidden until Back on the lock screen leaves the vault", async () => {
   const app = await renderVault();
-  await pressButton(/My passport/);
+  await tapButton(/My passport/);
   await advanceTimers(TWO_MINUTES_MS);
   expect(app.services.screenPrivacy.isEnabled).toBe(true);
 
-  await pressButton("Back");
+  await tapButton("Back");
 
   expect([app.getPathname(), app.services.screenPrivacy.isEnabled]).toEqual(["/", false]);
 });
