@@ -16,8 +16,9 @@ function seedLinkedCouple(context: SeedContext, partner: Seeder, partnerName: st
   seedChat(context, partner.userId);
   seedWishlist(partner);
   const [grinder, , atlas] = server.listRows("wish-items");
-  if (grinder)
+  if (grinder) {
     server.seedPledge(grinder.id, { guestName: "Nina", amount: 12000, note: "I can order it" });
+  }
   if (atlas) server.seedPledge(atlas.id, { guestName: "Tomas" });
 }
 

@@ -13,7 +13,6 @@ type PageHeadingProps = {
   leading?: ReactNode;
   /** Rendered above the title, as a large countdown is. */
   overline?: ReactNode;
-  trailing?: ReactNode;
 };
 
 /** The first content of a pushed page. */
@@ -37,7 +36,6 @@ export function PageHeading(props: PageHeadingProps): ReactElement {
           {props.subtitleAccessory}
         </View>
       </View>
-      {props.trailing}
     </View>
   );
 }

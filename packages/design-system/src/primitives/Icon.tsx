@@ -11,28 +11,20 @@ type IconProps = {
   /** Overrides `tone`, for a hue's foreground. */
   color?: string;
   isFilled?: boolean;
-  /** Without `label`, the icon is hidden from screen readers. */
-  label?: string;
 };
 
+/** Hidden from screen readers: the control or text beside it carries the meaning. */
 export function Icon({
   icon: Glyph,
   size = 22,
   tone = "default",
   color,
   isFilled = false,
-  label,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const strokeColor = color ?? getToneColor(colors, tone);
-  const hasLabel = label !== undefined;
   return (
-    <View
-      accessible={hasLabel}
-      role={hasLabel ? "img" : undefined}
-      aria-label={label}
-      aria-hidden={!hasLabel}
-    >
+    <View aria-hidden>
       <Glyph
         size={size}
         color={strokeColor}

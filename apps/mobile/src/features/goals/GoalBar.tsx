@@ -5,7 +5,7 @@ import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Layers from "lucide-react-native/icons/layers";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import Wallet from "lucide-react-native/icons/wallet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -51,7 +51,7 @@ export function GoalBar({ goal }: { goal: Row<"goals"> }): ReactElement {
           onPress: () => router.push(`/goals/${id}/stages`),
         },
         isOwnGoal && {
-          icon: Trash2,
+          icon: Trash,
           label: t("goals.delete"),
           isDestructive: true,
           onPress: deleteGoal,

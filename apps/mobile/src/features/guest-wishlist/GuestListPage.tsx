@@ -34,8 +34,9 @@ export function GuestListPage({ api, shareToken, guestName }: GuestListPageProps
   const wishlist = data?.wishlist;
 
   function renderBanner(): ReactElement | null {
-    if (!isOnline)
+    if (!isOnline) {
       return <Banner isFullWidth kind="offline" message={t("guestWishlist.offline")} />;
+    }
     if (!data || !error) return null;
     const action = { label: t("common.retry"), onPress: reloadList };
     return <Banner isFullWidth kind="offline" message={t("guestWishlist.stale")} action={action} />;

@@ -15,7 +15,7 @@ import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackBar, goBack } from "../../components/BackBar";
@@ -138,7 +138,7 @@ function AlbumBar({ album }: AlbumProps): ReactElement {
   }
 
   const deleteAction = {
-    icon: Trash2,
+    icon: Trash,
     label: t("memories.delete"),
     isDestructive: true,
     onPress: deleteAlbum,

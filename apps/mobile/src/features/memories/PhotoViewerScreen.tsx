@@ -1,7 +1,7 @@
 import type { Row } from "@keepdear/api";
 import { Banner, DelayedSpinner, FixedPage, Text } from "@keepdear/design-system";
 import { useLocalSearchParams } from "expo-router";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -53,7 +53,7 @@ function PhotoPager({ photos, initialIndex }: PhotoPagerProps): ReactElement {
         <BackBar
           title={t("memories.position", { position: index + 1, total: photos.length })}
           actions={[
-            isOwnPhoto && { icon: Trash2, label: t("memories.deletePhoto"), onPress: deletePhoto },
+            isOwnPhoto && { icon: Trash, label: t("memories.deletePhoto"), onPress: deletePhoto },
           ]}
         />
       }

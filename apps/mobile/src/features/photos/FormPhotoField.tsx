@@ -1,7 +1,7 @@
 import { IconTile, Row, useActionMenu } from "@keepdear/design-system";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import ImagePlus from "lucide-react-native/icons/image-plus";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -48,7 +48,7 @@ export function FormPhotoField<Values extends FieldValues>({
         ...listPickerActions({ maxCount: 1, onPick: ([image]) => image && onChange(image) }),
         source !== null &&
           isOwnRow && {
-            icon: Trash2,
+            icon: Trash,
             label: t("photos.remove"),
             isDestructive: true,
             onPress: () => onChange("remove"),

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { useReplica } from "../../sync/hooks";
 import { useUnsentMessageCount } from "../chat/hooks";
-import { usePhotoLibrary } from "../photos";
+import { usePhotoLibrary } from "../photos/hooks";
 
 /** The number of writes, photo uploads and chat messages that only this phone has. */
 export function useUnsentCount(): number {

@@ -14,7 +14,7 @@ import { Image } from "expo-image";
 import Gift from "lucide-react-native/icons/gift";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useParentPhoto } from "../photos";
+import { useParentPhoto } from "../photos/hooks";
 import { useWishSummary } from "./useWishSummary";
 import { WishPriority } from "./WishPriority";
 import type { Wish } from "./wishes";

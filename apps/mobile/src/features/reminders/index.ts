@@ -1,2 +1,0 @@
-export { useReminderScheduling, useReminderStatus } from "./hooks";
-export { NotificationsOffBanner } from "./NotificationsOffBanner";
