@@ -22,7 +22,9 @@ export function PageHeading(props: PageHeadingProps): ReactElement {
     <View style={styles.heading}>
       {!isLargeText && props.leading}
       <View style={styles.text}>
-        {isLargeText && props.leading}
+        {isLargeText && props.leading ? (
+          <View style={styles.stackedLeading}>{props.leading}</View>
+        ) : null}
         {props.overline}
         <Text role="heading" variant="title">
           {props.title}
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   text: { flex: 1, gap: 2 },
+  stackedLeading: { alignSelf: "flex-start", marginBottom: spacing.sm },
   subtitleLine: {
     flexDirection: "row",
     flexWrap: "wrap",

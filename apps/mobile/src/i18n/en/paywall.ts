@@ -5,7 +5,7 @@ export const paywall = {
   },
   expired: {
     title: "Your plan has ended",
-    message: "Nothing was deleted. Pick a plan and it all comes back.",
+    message: "Nothing is lost. A plan brings it all back.",
   },
   plansLabel: "Plans",
   plans: {
