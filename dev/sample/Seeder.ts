@@ -32,6 +32,7 @@ export class Seeder {
     const createdAtMs = this.clock.getNow().getTime() - SEED_AGE_MS + this.rowCount++;
     const createdAt = new Date(createdAtMs).toISOString();
     const metadata = { id, ownerId: this.userId, createdAt, updatedAt: createdAt };
+    // The defaults supply exactly the fields that `NewRowFields` makes optional.
     const row = { ...ROW_DEFAULTS[resource], ...fields, ...metadata } as Row<Resource>;
     this.server.seedRows(this.userId, [{ resource, row }]);
     return row;

@@ -125,6 +125,7 @@ export class ServerState {
     id: string | null,
   ): Row<Resource> | undefined {
     const stored = id === null ? undefined : this.rows.get(id);
+    // A stored row is paired with its own resource, which `StoredRow` does not express.
     return stored?.resource === resource ? (stored.row as Row<Resource>) : undefined;
   }
 

@@ -8,7 +8,7 @@ type RenderFunction = (props: TextProps, ref: unknown) => ReactNode;
  * `allowFontScaling` and `maxFontSizeMultiplier`. Call it once, before the first render.
  */
 export function emulateFontScale(fontScale: number): void {
-  const reportFontScale = () => Object.assign(Dimensions.get("window"), { fontScale });
+  const reportFontScale = (): void => void Object.assign(Dimensions.get("window"), { fontScale });
   reportFontScale();
   Dimensions.addEventListener("change", reportFontScale);
 

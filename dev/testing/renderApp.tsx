@@ -46,6 +46,7 @@ export async function renderApp<Seeded = undefined>(
   });
   const context = createSeedContext(server, services);
   if (isSignedIn) await saveSession(services.secureStorage, context.session);
+  // Without `seed`, `Seeded` is undefined.
   const seeded = (await seed?.(context)) as Seeded;
 
   let rendered = await launchApp(services, typeof path === "string" ? path : path(seeded));

@@ -56,7 +56,7 @@ export async function startRealServer(options: InstanceOptions = {}): Promise<Re
     return instance;
   }
 
-  async function dispose() {
+  async function dispose(): Promise<void> {
     await Promise.all(instances.map((instance) => instance.stop("SIGKILL")));
     await database.drop();
     await fs.rm(storageDirectory, { recursive: true });

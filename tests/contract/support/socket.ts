@@ -23,14 +23,14 @@ export function openSocket(
   credentials: { accessToken: string } | { shareToken: string },
 ): TestSocket {
   const events: Event[] = [];
-  let onEvent = () => {};
+  let onEvent = (): void => {};
 
   function addEvent(event: Event): void {
     events.push(event);
     onEvent();
   }
 
-  const send = (frame: ClientFrame) => connection.send(JSON.stringify(frame));
+  const send = (frame: ClientFrame): void => connection.send(JSON.stringify(frame));
   const connection = server.transport.openSocket(`${server.url.replace("http", "ws")}/v1/socket`, {
     onOpen: () => send({ type: "auth", data: credentials }),
     onText: (text) => addEvent(JSON.parse(text)),

@@ -2,8 +2,10 @@ import type { Row } from "@keepdear/api";
 import type { Exchange } from "./FaultyNetwork";
 import { getTitle, type Intent, type SimulatedUser } from "./SimulatedUser";
 
+type StampRange = { earliestMs: number; latestMs: number };
+
 /** The server clamps a future `updatedAt` to its clock, at some time during the exchange. */
-function getStampRange({ request, sentAtMs, answeredAtMs }: Exchange) {
+function getStampRange({ request, sentAtMs, answeredAtMs }: Exchange): StampRange {
   const stampMs = Date.parse(String(request.updatedAt));
   return { earliestMs: Math.min(stampMs, sentAtMs), latestMs: Math.min(stampMs, answeredAtMs) };
 }
@@ -43,7 +45,7 @@ export class History {
     return this.acceptedWrites.filter((write) => {
       const row = finalRows.find(({ id }) => id === write.target);
       if (!row && this.isParentDeleted(write.target)) return false;
-      const explainsResult = ({ method, request }: Exchange) =>
+      const explainsResult = ({ method, request }: Exchange): boolean =>
         row ? getTitle(request) === getTitle(row) : method === "delete";
       return !this.listWritesOf(write.target)
         .filter(explainsResult)

@@ -24,13 +24,14 @@ export async function startTemporaryCluster(): Promise<TemporaryCluster> {
   // PostgreSQL refuses to run as root.
   if (os.userInfo().uid === 0) await runProgram("chown", ["postgres:", directory]);
   const { uid, gid } = await fs.stat(directory);
-  const runTool = (name: string, ...args: string[]) =>
+  const runTool = (name: string, ...args: string[]): Promise<unknown> =>
     runProgram(path.join(binaryDirectory, name), ["--pgdata", dataDirectory, ...args], {
       uid,
       gid,
       cwd: directory,
     });
-  const runPgCtl = (...args: string[]) => runTool("pg_ctl", "--log=postgresql.log", ...args);
+  const runPgCtl = (...args: string[]): Promise<unknown> =>
+    runTool("pg_ctl", "--log=postgresql.log", ...args);
 
   await runTool("initdb", "--username=postgres", "--auth=trust", "--encoding=UTF8", "--no-sync");
   await fs.appendFile(

@@ -26,7 +26,9 @@ const JUMPER = {
   url: "https://www.wool.example/jumper",
 };
 
-async function createSampleList(server: TestServer) {
+type SampleList = SharedList & { grinderId: string; jumperId: string };
+
+async function createSampleList(server: TestServer): Promise<SampleList> {
   const list = await createSharedList(server);
   const grinderId = await list.putItem(GRINDER);
   const jumperId = await list.putItem(JUMPER);
@@ -42,7 +44,7 @@ async function createSampleList(server: TestServer) {
   return { ...list, grinderId, jumperId };
 }
 
-async function openSampleList(page: Page, server: TestServer) {
+async function openSampleList(page: Page, server: TestServer): Promise<SampleList> {
   const list = await createSampleList(server);
   await page.goto(list.url);
   return list;

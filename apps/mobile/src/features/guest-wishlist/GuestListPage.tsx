@@ -42,7 +42,7 @@ export function GuestListPage({ api, shareToken, guestName }: GuestListPageProps
     return <Banner isFullWidth kind="offline" message={t("guestWishlist.stale")} action={action} />;
   }
 
-  function renderEmptyState(): ReactElement {
+  function renderEmptyView(): ReactElement {
     if (error instanceof ApiError && error.code === "own_wishlist") return <OwnListView />;
     if (!data) {
       return (
@@ -91,7 +91,7 @@ export function GuestListPage({ api, shareToken, guestName }: GuestListPageProps
         />
       )}
       onRefresh={reloadList}
-      empty={renderEmptyState()}
+      empty={renderEmptyView()}
     />
   );
 }
