@@ -60,9 +60,9 @@ test("acceptance check 9: two accounts link by code, one pays, and both get the 
     await pressButton(inviteePage, /^Chat/);
     await sendMessage(inviteePage, "Hello 🎁");
     await pressButton(inviterPage, "Chat, 1 unread");
-    await expect(inviterPage.getByText("Hello 🎁", { exact: true })).toBeVisible();
+    await expect(inviterPage.getByLabel("Jo: Hello 🎁")).toBeVisible();
     await sendMessage(inviterPage, "Hello back");
-    await expect(inviteePage.getByText("Hello back", { exact: true })).toBeVisible();
+    await expect(inviteePage.getByLabel("Sam: Hello back")).toBeVisible();
   });
 
   await test.step("a message written while the server is down arrives once", async () => {
@@ -70,7 +70,7 @@ test("acceptance check 9: two accounts link by code, one pays, and both get the 
     await sendMessage(inviteePage, "Still there?");
     await expect(inviteePage.getByText("Waiting to send")).toBeVisible();
     await server.restart();
-    await expect(inviterPage.getByText("Still there?", { exact: true })).toHaveCount(1, {
+    await expect(inviterPage.getByLabel("Jo: Still there?")).toHaveCount(1, {
       timeout: 45_000,
     });
   });

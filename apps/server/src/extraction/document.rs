@@ -3,7 +3,7 @@
 use std::time::{Duration, Instant};
 
 use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
-use encoding_rs::{Encoding, UTF_8};
+use encoding_rs::Encoding;
 use html5ever::tendril::TendrilSink;
 use html5ever::{Attribute, ParseOpts};
 use scraper::{ElementRef, Html, HtmlTreeSink};
@@ -49,31 +49,16 @@ pub fn parse_document(bytes: &[u8], content_type: Option<&str>) -> Result<Html, 
     Ok(parser.finish())
 }
 
-/// A browser's order: header, `<meta>`, detection. `decode` lets a byte order mark override them.
-///
-/// Valid UTF-8 precedes `<meta>`, because a proxy that transcodes a page leaves its tags unchanged.
+/// The header's charset, or else chardetng's. `<meta>` is ignored, because it survives transcoding.
 fn select_encoding(bytes: &[u8], content_type: Option<&str>) -> &'static Encoding {
     content_type
         .and_then(|value| value.parse::<mime::Mime>().ok())
         .and_then(|mime| Encoding::for_label(mime.get_param(mime::CHARSET)?.as_str().as_bytes()))
-        .or_else(|| str::from_utf8(bytes).is_ok().then_some(UTF_8))
-        .or_else(|| find_meta_charset(bytes))
         .unwrap_or_else(|| {
             let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
             detector.feed(&bytes[..bytes.len().min(MAX_DETECTION_BYTES)], false);
             detector.guess(None, Utf8Detection::Allow)
         })
-}
-
-/// Browsers look for `<meta charset>` in the first 1024 bytes.
-fn find_meta_charset(bytes: &[u8]) -> Option<&'static Encoding> {
-    let head = Html::parse_document(&String::from_utf8_lossy(&bytes[..bytes.len().min(1024)]));
-    select_elements(&head, "meta").find_map(|meta| {
-        let label = meta
-            .attr("charset")
-            .or_else(|| Some(meta.attr("content")?.split_once("charset=")?.1))?;
-        Encoding::for_label(label.as_bytes()).map(Encoding::output_encoding)
-    })
 }
 
 /// The elements with the tag `name`, in document order.

@@ -1,4 +1,4 @@
-use encoding_rs::{ISO_8859_15, SHIFT_JIS, WINDOWS_1251};
+use encoding_rs::{SHIFT_JIS, WINDOWS_1251, WINDOWS_1252};
 use url::Url;
 
 use super::{PAGE_URL, assert_price, build_json_ld, extract, format_price};
@@ -17,15 +17,18 @@ fn decodes_the_charset_of_the_content_type() {
 }
 
 #[test]
-fn decodes_the_charset_of_a_meta_tag() {
-    for meta in [
-        "<meta charset=iso-8859-15>",
-        "<meta http-equiv=Content-Type content='text/html; charset=ISO-8859-15'>",
-    ] {
-        let html = format!("{meta}<h1>Théière</h1><p class=price>12 €</p>");
-        let product = extract_bytes(&ISO_8859_15.encode(&html).0, Some("text/html")).unwrap();
-        assert_eq!(format_price(&product), "1200 EUR");
-    }
+fn decodes_a_western_page_whose_header_has_no_charset() {
+    let (bytes, _, _) = WINDOWS_1252.encode("<h1>Théière</h1><p class=price>12 €</p>");
+    let product = extract_bytes(&bytes, Some("text/html")).unwrap();
+    assert_eq!(format_price(&product), "1200 EUR");
+    assert_eq!(product.title.unwrap(), "Théière");
+}
+
+#[test]
+fn decodes_utf_8_despite_an_outdated_meta_charset() {
+    let html = "<meta charset=iso-8859-1><h1>Théière</h1>";
+    let product = extract_bytes(html.as_bytes(), Some("text/html")).unwrap();
+    assert_eq!(product.title.unwrap(), "Théière");
 }
 
 #[test]
