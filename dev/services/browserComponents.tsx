@@ -10,7 +10,6 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
       data-testid="date-picker"
       aria-label={props.accessibilityLabel}
       defaultValue={props.value}
-      min={props.minimumDate}
       max={props.maximumDate ?? "9999-12-31"}
       onChange={({ target }) => target.value && props.onChange(target.value)}
       style={{

@@ -50,7 +50,10 @@ export async function startRealServer(options: InstanceOptions = {}): Promise<Re
     ...options.environment,
   };
 
-  async function addInstance({ binary, environment }: InstanceOptions = {}) {
+  async function addInstance({
+    binary,
+    environment,
+  }: InstanceOptions = {}): Promise<ServerInstance> {
     const instance = await startInstance(binary, { ...sharedEnvironment, ...environment });
     instances.push(instance);
     return instance;

@@ -59,7 +59,11 @@ async function addPhoto(page: Page, { owner }: SharedList, wishItemId: string): 
   await getResponseBody(owner.http.put(`/v1/photos/${photo.id}/content`, bytes, { headers }));
 }
 
-async function openPreferences(page: Page, server: TestServer, preferences: string[][]) {
+async function openPreferences(
+  page: Page,
+  server: TestServer,
+  preferences: string[][],
+): Promise<void> {
   const owner = await signIn(server);
   const person = await owner.putRow("people", { name: "Mum", relation: "parent", closeness: 5 });
   for (const [kind, label, value = ""] of preferences) {

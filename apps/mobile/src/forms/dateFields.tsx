@@ -14,7 +14,6 @@ import { type FieldBinding, useField } from "./useField";
 type DateOptions = Omit<FieldProps, "error"> & {
   /** Adds a clear button. */
   isOptional?: boolean;
-  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
 };
 
@@ -29,7 +28,6 @@ function DateInput({
   value,
   dateStyle,
   isOptional = false,
-  minimumDate,
   maximumDate,
   onChange,
   ...fieldProps
@@ -65,7 +63,6 @@ function DateInput({
       {isOpen && (
         <DatePicker
           value={value ?? today}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           accessibilityLabel={fieldProps.label}
           accentColor={colors.accent}

@@ -3,7 +3,6 @@ import type { ComponentType } from "react";
 /** Dates are calendar dates in the form `YYYY-MM-DD`. */
 export type DatePickerProps = {
   value: string;
-  minimumDate?: string;
   maximumDate?: string;
   accessibilityLabel: string;
   accentColor: string;

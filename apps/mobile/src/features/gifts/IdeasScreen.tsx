@@ -18,8 +18,8 @@ import { useIsFirstLoad, usePullToRefresh, useRows } from "../../sync/hooks";
 import { usePeople } from "../people/usePeople";
 import { IdeaRow } from "./IdeaRow";
 import { useIdeaSheet } from "./IdeaSheet";
+import { IDEA_STATUSES } from "./ideaStatuses";
 
-const STATUSES = ["idea", "promised", "given"] as const;
 const EVERYONE = "everyone";
 const NO_PERSON = "none";
 
@@ -66,7 +66,7 @@ export function IdeasScreen(): ReactElement {
           {hasIdeas && (
             <SegmentedTabs
               label={t("gifts.ideas.statusFilter")}
-              options={STATUSES.map((value) => ({
+              options={IDEA_STATUSES.map((value) => ({
                 value,
                 label: t(`gifts.ideas.status.${value}`),
               }))}

@@ -14,11 +14,11 @@ import { useDateEventSheet } from "../calendar/DateEventSheet";
 import { getNextOccurrence, listUpcomingOccurrences } from "../calendar/occurrences";
 import { IdeaRow } from "../gifts/IdeaRow";
 import { useIdeaSheet } from "../gifts/IdeaSheet";
+import { IDEA_STATUSES } from "../gifts/ideaStatuses";
 import { PromiseRow } from "../gifts/PromiseRow";
 import { usePromiseSheet } from "../gifts/PromiseSheet";
 import { filterPromises } from "../gifts/promiseFilters";
 
-const IDEA_STATUSES = ["idea", "promised", "given"] as const;
 const PROMISE_GROUPS = ["open", "done"] as const;
 
 type ListTab = {

@@ -26,7 +26,6 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
       mode="date"
       display={Platform.OS === "ios" ? "inline" : "default"}
       value={toLocalDate(props.value)}
-      minimumDate={props.minimumDate ? toLocalDate(props.minimumDate) : undefined}
       maximumDate={props.maximumDate ? toLocalDate(props.maximumDate) : undefined}
       accessibilityLabel={props.accessibilityLabel}
       accentColor={props.accentColor}

@@ -13,7 +13,8 @@ import { usePullToRefresh, useReplica } from "../../../sync/hooks";
 import { PreferenceGroups } from "../../preferences/PreferenceGroups";
 import { PartnerGate } from "../PartnerGate";
 import { ProfileHeading } from "./ProfileHeading";
-import { ProfileSheet, useOwnProfile } from "./ProfileSheet";
+import { ProfileSheet } from "./ProfileSheet";
+import { useOwnProfile } from "./useOwnProfile";
 
 export function MyProfileScreen(): ReactElement {
   return <PartnerGate>{(partner) => <MyProfilePage partner={partner} />}</PartnerGate>;

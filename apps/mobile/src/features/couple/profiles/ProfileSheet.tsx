@@ -1,7 +1,5 @@
-import type { Row } from "@keepdear/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { v5 as uuidv5 } from "uuid";
 import { z } from "zod";
 import {
   FormPartialDateField,
@@ -12,22 +10,14 @@ import {
   useSchemaForm,
 } from "../../../forms";
 import { useUser } from "../../../session/hooks";
-import { useRow, useWriter } from "../../../sync/hooks";
+import { useWriter } from "../../../sync/hooks";
 import { DEFAULT_CLOSENESS, getBirthdayFields } from "../../people/personFields";
 import { VisibilityNote } from "../../sharing/VisibilityNote";
+import { getProfileId, useOwnProfile } from "./useOwnProfile";
 
 const schema = z.object({ name: titleSchema, birthday: optionalPartialDateSchema });
 
 type ProfileValues = z.output<typeof schema>;
-
-/** Derived from `userId`, so that two offline phones create one row. */
-function getProfileId(userId: string): string {
-  return uuidv5("profile", userId);
-}
-
-export function useOwnProfile(): Row<"people"> | undefined {
-  return useRow("people", getProfileId(useUser().id));
-}
 
 export function ProfileSheet(): ReactElement {
   const { t } = useTranslation();
