@@ -4,11 +4,11 @@ import { type ReactElement, Suspense, use } from "react";
 import { Platform } from "react-native";
 import { DevPanel, type DevServices } from "./DevPanel";
 
-// Each module touches APIs of its own platform on import, so only one is evaluated.
-const launch: { prepareServices(): Promise<DevServices> } =
-  Platform.OS === "web" ? require("./browserLaunch") : require("./phoneLaunch");
-
-const servicesPromise = launch.prepareServices();
+// The phone's services cannot be bundled for a browser, and Metro bundles `import()` on demand.
+const servicesPromise: Promise<DevServices> =
+  Platform.OS === "web"
+    ? require("./browserLaunch").prepareServices()
+    : import("./phoneLaunch").then(({ prepareServices }) => prepareServices());
 
 function DevApp(): ReactElement {
   const services = use(servicesPromise);
