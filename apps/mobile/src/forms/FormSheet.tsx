@@ -135,5 +135,5 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   secondaryButton: { flexGrow: 1, flexShrink: 1 },
-  primaryButton: { flexGrow: 8 },
+  primaryButton: { flexGrow: 8, flexShrink: 1 },
 });

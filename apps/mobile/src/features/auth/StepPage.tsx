@@ -6,8 +6,8 @@ import {
   Stack,
   Text,
 } from "@keepdear/design-system";
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { BackHandler } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { useBackButton } from "../../components/useBackButton";
 
 type StepPageProps = {
   mark: ReactNode;
@@ -28,13 +28,10 @@ export function StepPage({
   onBack,
   children,
 }: StepPageProps): ReactElement {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(() => {
+    onBack();
+    return true;
+  });
 
   return (
     <ScrollPage

@@ -13,8 +13,9 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 import { useStore } from "zustand";
+import { useBackButton } from "../../../components/useBackButton";
 import type { DeviceSecurity } from "../../../services/biometrics";
 import { useServices } from "../../../services/ServicesContext";
 import type { VaultLock } from "./vaultLock";
@@ -30,14 +31,14 @@ export function LockedView({ lock }: { lock: VaultLock }): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
-    // Without this, Android's back button would act on the screens and sheets underneath.
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      if (!navigation.isFocused()) return false;
-      navigation.goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [navigation]);
+  }, []);
+
+  // Without this, Android's back button would act on the screens and sheets underneath.
+  useBackButton(() => {
+    if (!navigation.isFocused()) return false;
+    navigation.goBack();
+    return true;
+  });
 
   function getAction(deviceSecurity: DeviceSecurity): ButtonProps {
     if (deviceSecurity === "none") {
